@@ -6,6 +6,7 @@ const UNTRANSPILED_PACKAGES = [
   '@reduxjs/toolkit',
   '@shopify/flash-list',
   'immer',
+  'jsbarcode/src',
   'react-redux',
   'standard-navigation',
   'uuid',
