@@ -1,0 +1,6 @@
+import { escape } from 'lodash';
+
+/** Escapes `text` for an element's content or a quoted attribute, in HTML or SVG. */
+export function escapeHtml(text: string): string {
+  return escape(text);
+}

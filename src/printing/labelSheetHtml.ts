@@ -1,0 +1,59 @@
+import { memoize, sumBy } from 'lodash';
+
+import type { LabelSheet } from '../constants/labelSheets';
+import { createBox, insetBox } from '../domain/labels/geometry';
+import { layoutLabel } from '../domain/labels/layoutLabel';
+import type { LabelPage } from '../domain/labels/pagination';
+import { MAX_LABELS_PER_JOB } from '../domain/labels/pagination';
+import { inks, strokeRect } from '../domain/labels/shapes';
+import type { PrinterOffset } from '../domain/labels/sheets';
+import { getLabelBox, getLabelSize } from '../domain/labels/sheets';
+import type { Label } from '../domain/labels/types';
+import type { PrintFonts } from './printFonts';
+import { buildSvgDocument, buildSvgElements, formatNumber } from './svgPages';
+
+const CUT_LINE_WIDTH_MM = 0.15;
+
+interface LabelSheetOptions {
+  /** The pages of one job from `planPrintJobs`. */
+  pages: LabelPage<Label>[];
+  sheet: LabelSheet;
+  offset: PrinterOffset;
+  fonts: PrintFonts;
+}
+
+function buildLabelSvg({ template, content }: Label, sheet: LabelSheet): string {
+  const size = getLabelSize(sheet);
+  const { elements, problem } = layoutLabel(template, content, size);
+  if (problem) {
+    throw new RangeError(
+      `template ${template.id} cannot be printed on sheet ${sheet.id}: ${problem.type}`,
+    );
+  }
+  const cutLineBox = insetBox(createBox(size), -CUT_LINE_WIDTH_MM / 2);
+  const cutLines = sheet.hasCutLines
+    ? [strokeRect(cutLineBox, inks.guide, CUT_LINE_WIDTH_MM, 0)]
+    : [];
+  return buildSvgElements([...cutLines, ...elements]);
+}
+
+/** Builds one print job. Throws if `layoutLabel` reports a problem for any of its labels. */
+export function buildLabelSheetHtml({ pages, sheet, offset, fonts }: LabelSheetOptions): string {
+  const labelCount = sumBy(pages, page => page.labels.length);
+  if (labelCount < 1 || labelCount > MAX_LABELS_PER_JOB) {
+    throw new RangeError(
+      `labelCount must be between 1 and ${MAX_LABELS_PER_JOB}, got ${labelCount}`,
+    );
+  }
+  // The copies of a tag are one object, so each tag is laid out and encoded once.
+  const getLabelSvg = memoize((label: Label) => buildLabelSvg(label, sheet));
+  const svgPages = pages.map(({ labels, firstLabelIndex }) =>
+    labels
+      .map((label, index) => {
+        const { x, y } = getLabelBox(sheet, firstLabelIndex + index, offset);
+        return `<g transform="translate(${formatNumber(x)} ${formatNumber(y)})">${getLabelSvg(label)}</g>`;
+      })
+      .join(''),
+  );
+  return buildSvgDocument({ title: 'Labels', fonts, paperSize: sheet.paperSize, pages: svgPages });
+}
