@@ -1,0 +1,11 @@
+/** Shares one call of `load` between all callers. After a rejection, the next caller retries. */
+export function memoizeUntilRejected<Result>(load: () => Promise<Result>): () => Promise<Result> {
+  let result: Promise<Result> | undefined;
+  return () => {
+    result ??= load().catch((error: unknown) => {
+      result = undefined;
+      throw error;
+    });
+    return result;
+  };
+}
