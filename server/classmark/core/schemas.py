@@ -1,0 +1,48 @@
+from datetime import UTC, date, datetime
+from typing import Annotated
+
+from pydantic import (
+    AfterValidator,
+    AwareDatetime,
+    BaseModel,
+    ConfigDict,
+    Field,
+    StringConstraints,
+)
+from pydantic.alias_generators import to_camel
+
+# PostgreSQL cannot store NUL in a text column.
+NO_NUL_PATTERN = r"^[^\x00]*$"
+
+
+class ApiModel(BaseModel):
+    """Base of every request and response body: snake_case in Python, camelCase in JSON."""
+
+    model_config = ConfigDict(
+        alias_generator=to_camel,
+        validate_by_name=True,
+        from_attributes=True,
+    )
+
+
+def convert_blank_to_none(value: str | None) -> str | None:
+    return value or None
+
+
+Text = Annotated[str, StringConstraints(strip_whitespace=True, pattern=NO_NUL_PATTERN)]
+Name = Annotated[Text, StringConstraints(min_length=1, max_length=120)]
+Title = Annotated[Text, StringConstraints(min_length=1, max_length=500)]
+OptionalName = Annotated[
+    Annotated[Text, StringConstraints(max_length=120)] | None,
+    AfterValidator(convert_blank_to_none),
+]
+OptionalTitle = Annotated[
+    Annotated[Text, StringConstraints(max_length=500)] | None,
+    AfterValidator(convert_blank_to_none),
+]
+CalendarDate = Annotated[date, Field(ge=date(1970, 1, 1), lt=date(3000, 1, 1))]
+Timestamp = Annotated[
+    AwareDatetime,
+    Field(ge=datetime(1970, 1, 1, tzinfo=UTC), lt=datetime(3000, 1, 1, tzinfo=UTC)),
+]
+WeekDay = Annotated[int, Field(ge=1, le=7, description="ISO weekday; Monday is 1.")]

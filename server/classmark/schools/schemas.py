@@ -1,0 +1,91 @@
+from datetime import date, datetime
+from functools import cache
+from typing import Annotated, Literal
+from uuid import UUID
+from zoneinfo import available_timezones
+
+from pydantic import AfterValidator, Field, StringConstraints, computed_field, field_validator
+
+from classmark.core.schemas import ApiModel, CalendarDate, Name, Text, WeekDay
+from classmark.sync.schemas import MergeResult, RecordEdit, StoredRecord
+
+Role = Literal["admin", "teacher", "librarian"]
+InviteRole = Literal["teacher", "librarian"]
+
+list_time_zones = cache(available_timezones)
+
+
+class SchoolEdit(RecordEdit):
+    name: Name
+    term_start: CalendarDate
+    week_days: list[WeekDay] = Field(min_length=1, max_length=7)
+    time_zone: str = "UTC"
+
+    @field_validator("week_days")
+    @classmethod
+    def sort_week_days(cls, week_days: list[int]) -> list[int]:
+        return sorted(set(week_days))
+
+    @field_validator("time_zone")
+    @classmethod
+    def check_time_zone(cls, time_zone: str) -> str:
+        if time_zone not in list_time_zones():
+            raise ValueError("timeZone must be an IANA name, such as Europe/London")
+        return time_zone
+
+
+class SchoolRecord(StoredRecord):
+    name: str
+    term_start: date
+    week_days: list[int]
+    time_zone: str
+    created_by: UUID | None
+
+
+class SavedSchool(SchoolRecord, MergeResult):
+    pass
+
+
+class MemberEdit(RecordEdit):
+    role: Role
+    display_name: Name
+
+
+class MemberRecord(StoredRecord):
+    role: Role
+    display_name: str
+
+    @computed_field
+    def user_id(self) -> UUID:
+        return self.id
+
+    @computed_field
+    def joined_at(self) -> datetime:
+        return self.created_at
+
+
+class SavedMember(MemberRecord, MergeResult):
+    pass
+
+
+class InviteEdit(RecordEdit):
+    role: InviteRole
+
+
+class InviteRecord(StoredRecord):
+    code: str
+    role: InviteRole
+    expires_at: datetime
+    used_by: UUID | None
+
+
+class SavedInvite(InviteRecord, MergeResult):
+    pass
+
+
+def normalize_invite_code(code: str) -> str:
+    return "".join(code.replace("-", "").split()).upper()
+
+
+class RedeemInviteRequest(ApiModel):
+    code: Annotated[Text, StringConstraints(max_length=32), AfterValidator(normalize_invite_code)]
