@@ -1,0 +1,3 @@
+export default async function tearDownStack(): Promise<void> {
+  await globalThis.integrationStack?.stop();
+}
