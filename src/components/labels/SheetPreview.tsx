@@ -14,6 +14,8 @@ import { LabelArtwork } from './LabelArtwork';
 
 /** Separates the outlines of labels that touch on the sheet. */
 const OUTLINE_INSET_MM = 0.4;
+/** Keeps the selection ring clear of the label's ink. */
+const SELECTION_INSET_MM = -1.5;
 
 interface SheetPreviewProps {
   sheet: LabelSheet;
@@ -50,11 +52,12 @@ export function SheetPreview({
 
   function renderOutline(index: number): ReactElement {
     const isUsed = index < firstLabelIndex;
-    const style = [styles.outline, getPosition(index, OUTLINE_INSET_MM), isUsed && styles.used];
+    const isFirst = onSelectFirstLabel !== undefined && index === firstLabelIndex;
+    const position = getPosition(index, isFirst ? SELECTION_INSET_MM : OUTLINE_INSET_MM);
+    const style = [styles.outline, position, isUsed && styles.used];
     if (!onSelectFirstLabel) {
       return <View key={index} style={style} />;
     }
-    const isFirst = index === firstLabelIndex;
     return (
       <Pressable
         key={index}
@@ -100,6 +103,6 @@ const styles = StyleSheet.create({
     borderColor: colors.fieldBorder,
     borderStyle: 'dashed',
   },
-  first: { borderWidth: 2, borderColor: colors.primary },
+  first: { zIndex: 1, borderWidth: 2, borderRadius: 5, borderColor: colors.primary },
   pressed: { backgroundColor: colors.primaryTint, opacity: 0.7 },
 });

@@ -6,7 +6,7 @@ import type { Box, Size } from './geometry';
 /** Regions whose standard paper is US Letter. */
 const LETTER_REGION_PATTERN = /[-_](BZ|CA|CL|CO|CR|GT|MX|NI|PA|PH|PR|SV|US|VE)(?![a-z])/;
 /** Keeps cut lines outside the border that office printers cannot print. */
-const PLAIN_PAPER_MARGIN_MM = 5;
+const PLAIN_PAPER_MARGIN_MM = 4.5;
 
 /** Shifts everything on the page: positive values move it right and down. */
 export interface PrinterOffset {

@@ -1,4 +1,4 @@
-import { sumBy } from 'lodash';
+import { memoize, sumBy } from 'lodash';
 
 import { allocateCode } from '../allocateCode';
 import type { Box } from '../geometry';
@@ -80,6 +80,9 @@ function drawSpines(row: Box): LabelElement[] {
   });
 }
 
+/** Every label of a sheet has the same row, which has more shapes than the rest of the label. */
+const getSpines = memoize(drawSpines, row => `${row.x},${row.y},${row.width},${row.height}`);
+
 /** The owner's name above a drawn shelf of books. */
 export const drawShelfBookplate: LabelDesign = (content, size) => {
   const scale = Math.min(size.height / 66, size.width / 99);
@@ -103,7 +106,7 @@ export const drawShelfBookplate: LabelDesign = (content, size) => {
     createDetail(details, 3.4 * scale),
   ];
   return [
-    ...drawSpines(insetBox(booksRow, 2 * scale, 0)),
+    ...getSpines(insetBox(booksRow, 2 * scale, 0)),
     fillRect(board, inks.text, board.height / 2),
     ...layoutTextStack(blocks, allocation.textBox),
     ...allocation.codeElements,
