@@ -30,7 +30,7 @@ function getTextStyle({ box, fontSize, weight, color, align }: TextElement): Tex
 
 /**
  * Uses the platform's text, because react-native-svg draws glyph by glyph on Android and so
- * neither joins nor reorders Arabic and Indic letters.
+ * does not join Arabic and Indic letters.
  */
 export function LabelTexts({ texts, size, dpPerMm }: LabelTextsProps): ReactElement {
   const layerStyle = {
