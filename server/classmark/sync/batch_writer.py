@@ -11,7 +11,7 @@ from classmark.core.database import Row, is_any_of
 from classmark.core.errors import ConflictError, NotFoundError, build_field_error
 from classmark.sync.merge import MergedRow, merge_changed_fields
 from classmark.sync.references import ReferenceChecker, find_deleted_ids
-from classmark.sync.resource import Resource
+from classmark.sync.resource import Resource, RowValidator
 from classmark.sync.schemas import RecordEdit
 from classmark.sync.transaction import WriteTransaction
 from classmark.sync.uniqueness import UniqueIndex
@@ -31,6 +31,7 @@ class BatchWriter:
     deleted_ids: set[UUID]
     references: ReferenceChecker
     unique_index: UniqueIndex
+    validate_related_rows: RowValidator
     modified_rows: dict[UUID, Row] = field(default_factory=dict)
 
     @classmethod
@@ -61,6 +62,7 @@ class BatchWriter:
             deleted_ids=await find_deleted_ids(transaction, model, ids - rows.keys()),
             references=await ReferenceChecker.load(transaction, resource, values),
             unique_index=await UniqueIndex.load(transaction, resource, [*values, *rows.values()]),
+            validate_related_rows=await resource.load_row_validator(transaction),
         )
 
     def apply_edit(self, edit: RecordEdit) -> Row:
@@ -78,6 +80,7 @@ class BatchWriter:
         if merged.applied_fields:
             self.references.check_references(row, merged.applied_fields)
             self.resource.validate_row(self.member, stored, row)
+            self.validate_related_rows(row)
             self.unique_index.claim_keys(stored, row)
             row["revision"] = self.transaction.allocate_revision()
         if row != stored:

@@ -1,4 +1,4 @@
-from collections.abc import Mapping
+from collections.abc import Callable, Mapping
 from dataclasses import dataclass
 from typing import ClassVar
 
@@ -9,6 +9,8 @@ from classmark.core.database import Row
 from classmark.sync.models import SyncedRecord
 from classmark.sync.schemas import StoredRecord
 from classmark.sync.transaction import WriteTransaction
+
+RowValidator = Callable[[Row], None]
 
 
 @dataclass(frozen=True)
@@ -51,6 +53,10 @@ class Resource:
 
     def validate_row(self, member: Membership, stored: Row | None, row: Row) -> None:
         """Raises if the merged `row` breaks a rule that spans fields or depends on `stored`."""
+
+    async def load_row_validator(self, transaction: WriteTransaction) -> RowValidator:
+        """Returns a check of a merged row against other tables, which it reads once per batch."""
+        return lambda row: None
 
     async def validate_transaction(self, transaction: WriteTransaction, rows: list[Row]) -> None:
         """Runs after `rows` are written. Raising rolls the whole request back."""
