@@ -6,14 +6,17 @@ from fastapi import APIRouter, Query
 from classmark.accounts.access import CurrentMember
 from classmark.sync import records
 from classmark.sync.schemas import Batch, BatchResult, Deletion, Page, PageRequest
+from classmark.timetable import service
 from classmark.timetable.resources import ENTRIES, SLOTS
 from classmark.timetable.schemas import (
     EntryEdit,
     EntryRecord,
+    RegenerateSlotsRequest,
     SavedEntry,
     SavedSlot,
     SlotEdit,
     SlotRecord,
+    SlotRegeneration,
 )
 
 router = APIRouter(tags=["timetable"])
@@ -24,6 +27,13 @@ async def list_slots(
     context: CurrentMember, page: Annotated[PageRequest, Query()]
 ) -> Page[SlotRecord]:
     return await records.list_records(context, SLOTS, page, SlotRecord)
+
+
+@router.post("/slots/regenerate")
+async def regenerate_slots(
+    context: CurrentMember, request: RegenerateSlotsRequest
+) -> SlotRegeneration:
+    return await service.regenerate_slots(context, request)
 
 
 @router.get("/slots/{slot_id}")
