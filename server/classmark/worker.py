@@ -9,7 +9,7 @@ from classmark.core.settings import Settings
 app = Celery(
     "classmark",
     broker=str(Settings().redis_url),
-    include=["classmark.models", "classmark.accounts.tasks"],
+    include=["classmark.models", "classmark.accounts.tasks", "classmark.plans.tasks"],
 )
 app.conf.update(
     task_ignore_result=True,

@@ -4,9 +4,12 @@ from functools import cache
 
 from celery import Celery
 from kombu.exceptions import OperationalError
+from redis import RedisError
 
 from classmark.core.errors import UnavailableError
 from classmark.core.services import REDIS_TIMEOUT_SECONDS, Services
+
+PING_TIMEOUT_SECONDS = 3
 
 
 @cache
@@ -31,3 +34,12 @@ async def enqueue_task(
         )
     except OperationalError as error:
         raise UnavailableError(f"Cannot enqueue {task_name}: Redis is unreachable") from error
+
+
+async def is_worker_running(services: Services) -> bool:
+    """A worker answers the ping even while every process or thread of its pool is busy."""
+    control = get_producer(str(services.settings.redis_url)).control
+    try:
+        return bool(await asyncio.to_thread(control.ping, timeout=PING_TIMEOUT_SECONDS, limit=1))
+    except (OperationalError, RedisError):
+        return False

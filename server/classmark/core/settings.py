@@ -32,6 +32,7 @@ class Settings(DatabaseSettings):
     model_base_url: HttpUrl | None = None
     model_name: str | None = None
     model_api_key: SecretStr | None = None
+    model_timeout_seconds: float = Field(default=90, gt=0, le=300)
 
     @field_validator("cors_origins", mode="before")
     @classmethod

@@ -6,7 +6,7 @@ from classmark.accounts.access import Membership
 from classmark.books.models import Book
 from classmark.classes.models import ClassGroup, Subject
 from classmark.core.database import Row
-from classmark.core.errors import ForbiddenError
+from classmark.core.errors import ConflictError, ForbiddenError
 from classmark.plans.models import LessonPlan
 from classmark.plans.schemas import PlanRecord
 from classmark.sync.resource import Resource
@@ -32,6 +32,11 @@ class PlanResource(Resource):
 
     def build_server_values(self, member: Membership, row: Row) -> Row:
         return {"owner_id": member.user_id}
+
+    def validate_row(self, member: Membership, stored: Row | None, row: Row) -> None:
+        if stored and stored["state"] == "draft" and row["state"] == "taught":
+            message = f"Plan {row['id']} must be in state ready before taught, got draft"
+            raise ConflictError(message, code="invalid_state_change")
 
 
 PLANS = PlanResource()

@@ -4,6 +4,8 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from classmark.accounts.access import CurrentMember
+from classmark.plans.generation import quota, service
+from classmark.plans.generation.schemas import GeneratedPlan, GenerationRequest, PlanQuota
 from classmark.plans.resource import PLANS
 from classmark.plans.schemas import PlanEdit, PlanRecord, SavedPlan
 from classmark.sync import records
@@ -17,6 +19,23 @@ async def list_plans(
     context: CurrentMember, page: Annotated[PageRequest, Query()]
 ) -> Page[PlanRecord]:
     return await records.list_records(context, PLANS, page, PlanRecord)
+
+
+@router.get("/plans/quota")
+async def get_plan_quota(context: CurrentMember) -> PlanQuota:
+    return await quota.get_quota(context)
+
+
+@router.post("/plans/generate")
+async def generate_plan(context: CurrentMember, request: GenerationRequest) -> GeneratedPlan:
+    """Waits for the model. Repeating an `id` returns the first request's outcome."""
+    return await service.generate_plan(context, request)
+
+
+@router.delete("/plans/generate/{plan_id}", status_code=204)
+async def cancel_plan_generation(context: CurrentMember, plan_id: UUID) -> None:
+    """Has no effect on a generation that has ended."""
+    await service.cancel_generation(context, plan_id)
 
 
 @router.get("/plans/{plan_id}")

@@ -13,6 +13,13 @@ DurationMinutes = Annotated[int, Field(ge=5, le=240)]
 RichText = Annotated[Text, StringConstraints(max_length=50_000), AfterValidator(sanitize_rich_text)]
 
 
+def remove_duplicate_ids(ids: list[UUID]) -> list[UUID]:
+    return list(dict.fromkeys(ids))
+
+
+BookIds = Annotated[list[UUID], Field(max_length=100), AfterValidator(remove_duplicate_ids)]
+
+
 class PlanEdit(RecordEdit):
     title: Title
     class_id: UUID
@@ -23,7 +30,7 @@ class PlanEdit(RecordEdit):
     objectives: RichText = ""
     activities: RichText = ""
     assessment: RichText = ""
-    book_ids: list[UUID] = Field(default=[], max_length=100)
+    book_ids: BookIds = Field(default=[])
     ai_generated: bool = False
     state: PlanState = "draft"
 
