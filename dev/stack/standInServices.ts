@@ -32,4 +32,10 @@ export const STAND_IN_SERVICES: StandInService[] = [
     },
     initialize: createBucket,
   },
+  {
+    name: 'model',
+    command: 'tsx dev/services/model/main.ts',
+    urlSetting: 'MODEL_BASE_URL',
+    otherSettings: { MODEL_NAME: 'development-sample' },
+  },
 ];

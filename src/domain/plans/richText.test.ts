@@ -22,7 +22,19 @@ describe('sanitizeRichText', () => {
   });
 
   it('emits no other markup for any mixture of fragments', () => {
-    const fragments = ['<', '>', '</', '"', ' ', 'p', 'script', 'img src=a', '<svg>', '<!--', '&lt;'];
+    const fragments = [
+      '<',
+      '>',
+      '</',
+      '"',
+      ' ',
+      'p',
+      'script',
+      'img src=a',
+      '<svg>',
+      '<!--',
+      '&lt;',
+    ];
 
     fc.assert(
       fc.property(fc.array(fc.constantFrom(...fragments), { maxLength: 30 }), parts => {
