@@ -28,10 +28,12 @@ const MAX_BATCH_SIZE = 500;
 
 export class ApiResponseError extends Error {
   readonly status: number;
+  readonly body: string;
 
   constructor(description: string, status: number, body: string) {
     super(`${description} returned status ${status}: ${body}`);
     this.status = status;
+    this.body = body;
   }
 }
 

@@ -1,0 +1,15 @@
+import type { Route } from '../router';
+import { ACCOUNT_ROUTES } from './accounts';
+import { COPY_ROUTES } from './copies';
+import { RECORD_ROUTES } from './records';
+import { SCHOOL_ROUTES } from './schools';
+import { SYNC_ROUTES } from './sync';
+
+// The first match wins, so RECORD_ROUTES stays last: `/books/:id` would match `/books/export`.
+export const ROUTES: Route[] = [
+  ...ACCOUNT_ROUTES,
+  ...COPY_ROUTES,
+  ...SCHOOL_ROUTES,
+  ...SYNC_ROUTES,
+  ...RECORD_ROUTES,
+];
