@@ -1,1 +1,11 @@
+import '@shopify/flash-list/jestSetup';
 import 'react-native-gesture-handler/jestSetup';
+import './setupWebSocket';
+
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);

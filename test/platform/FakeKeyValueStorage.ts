@@ -1,0 +1,21 @@
+import type { KeyValueStorage } from '../../src/platform/KeyValueStorage';
+
+export class FakeKeyValueStorage implements KeyValueStorage {
+  readonly values = new Map<string, string>();
+
+  getString(key: string): string | undefined {
+    return this.values.get(key);
+  }
+
+  set(key: string, value: string): void {
+    this.values.set(key, value);
+  }
+
+  remove(key: string): void {
+    this.values.delete(key);
+  }
+
+  getAllKeys(): string[] {
+    return [...this.values.keys()];
+  }
+}
