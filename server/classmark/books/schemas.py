@@ -7,6 +7,8 @@ from classmark.books.models import MAX_BOOK_COPIES
 from classmark.core.schemas import ApiModel, OptionalName, OptionalTitle, Text, Title
 from classmark.sync.schemas import MergeResult, RecordEdit, StoredRecord
 
+MAX_NOTES_LENGTH = 5000
+
 
 class BookEdit(RecordEdit):
     title: Title
@@ -16,7 +18,7 @@ class BookEdit(RecordEdit):
     subject_id: UUID | None = None
     grade_level: OptionalName = None
     copies: int = Field(default=1, ge=1, le=MAX_BOOK_COPIES)
-    notes: Text = Field(default="", max_length=5000)
+    notes: Text = Field(default="", max_length=MAX_NOTES_LENGTH)
     is_lookup_pending: bool = False
     cover_media_id: UUID | None = None
 

@@ -11,6 +11,9 @@ from pydantic import (
 )
 from pydantic.alias_generators import to_camel
 
+MAX_NAME_LENGTH = 120
+MAX_TITLE_LENGTH = 500
+
 # PostgreSQL cannot store NUL in a text column.
 NO_NUL_PATTERN = r"^[^\x00]*$"
 
@@ -30,14 +33,14 @@ def convert_blank_to_none(value: str | None) -> str | None:
 
 
 Text = Annotated[str, StringConstraints(strip_whitespace=True, pattern=NO_NUL_PATTERN)]
-Name = Annotated[Text, StringConstraints(min_length=1, max_length=120)]
-Title = Annotated[Text, StringConstraints(min_length=1, max_length=500)]
+Name = Annotated[Text, StringConstraints(min_length=1, max_length=MAX_NAME_LENGTH)]
+Title = Annotated[Text, StringConstraints(min_length=1, max_length=MAX_TITLE_LENGTH)]
 OptionalName = Annotated[
-    Annotated[Text, StringConstraints(max_length=120)] | None,
+    Annotated[Text, StringConstraints(max_length=MAX_NAME_LENGTH)] | None,
     AfterValidator(convert_blank_to_none),
 ]
 OptionalTitle = Annotated[
-    Annotated[Text, StringConstraints(max_length=500)] | None,
+    Annotated[Text, StringConstraints(max_length=MAX_TITLE_LENGTH)] | None,
     AfterValidator(convert_blank_to_none),
 ]
 CalendarDate = Annotated[date, Field(ge=date(1970, 1, 1), lt=date(3000, 1, 1))]
