@@ -6,6 +6,7 @@ from pydantic.alias_generators import to_camel
 from starlette.types import Lifespan
 
 from classmark.accounts.router import router as accounts_router
+from classmark.books.catalogue.router import router as catalogue_router
 from classmark.books.router import router as books_router
 from classmark.classes.router import router as classes_router
 from classmark.core.errors import ErrorResponse
@@ -30,6 +31,7 @@ ROUTERS = [
     accounts_router,
     schools_router,
     classes_router,
+    catalogue_router,
     books_router,
     tags_router,
     plans_router,
