@@ -38,4 +38,10 @@ export const STAND_IN_SERVICES: StandInService[] = [
     urlSetting: 'MODEL_BASE_URL',
     otherSettings: { MODEL_NAME: 'development-sample' },
   },
+  {
+    name: 'isbn',
+    command: 'tsx dev/services/isbnLookup/main.ts',
+    urlSetting: 'ISBN_LOOKUP_URL',
+    otherSettings: { ISBN_LOOKUP_REQUESTS_PER_SECOND: '50' },
+  },
 ];

@@ -11,6 +11,7 @@ from classmark.books.router import router as books_router
 from classmark.classes.router import router as classes_router
 from classmark.core.errors import ErrorResponse
 from classmark.health.router import router as health_router
+from classmark.media.router import router as media_router
 from classmark.plans.router import router as plans_router
 from classmark.schools.router import router as schools_router
 from classmark.sync.router import router as sync_router
@@ -37,6 +38,7 @@ ROUTERS = [
     plans_router,
     timetable_router,
     usage_router,
+    media_router,
     sync_router,
     health_router,
 ]

@@ -2,8 +2,10 @@
 
 from classmark.accounts import models as accounts
 from classmark.books import models as books
+from classmark.books.lookup import models as lookup
 from classmark.classes import models as classes
 from classmark.core.database import Base
+from classmark.media import models as media
 from classmark.plans import models as plans
 from classmark.schools import models as schools
 from classmark.sync import models as sync
@@ -16,6 +18,8 @@ __all__ = [
     "accounts",
     "books",
     "classes",
+    "lookup",
+    "media",
     "plans",
     "schools",
     "sync",

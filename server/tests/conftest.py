@@ -14,6 +14,8 @@ from classmark.core.settings import Settings
 from classmark.main import create_app
 from tests.support.api import create_school, join_school
 
+pytest_plugins = ["tests.support.media"]
+
 TEST_REDIS_DATABASE = 15
 
 

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, UniqueConstraint
+from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from classmark.core.database import Base
@@ -16,6 +16,8 @@ class Book(SyncedRecord):
         # Deferrable, so that one statement can move an ISBN from one book to another.
         UniqueConstraint("school_id", "isbn", deferrable=True),
         CheckConstraint(f"copies BETWEEN 1 AND {MAX_BOOK_COPIES}", name="copies_range"),
+        Index("ix_books_lookup_pending", "school_id", postgresql_where="is_lookup_pending"),
+        Index(None, "cover_media_id", postgresql_where="cover_media_id IS NOT NULL"),
     )
 
     title: Mapped[str]
@@ -27,6 +29,7 @@ class Book(SyncedRecord):
     copies: Mapped[int]
     notes: Mapped[str]
     is_lookup_pending: Mapped[bool]
+    # No foreign key: an edit made offline can arrive before the upload of its cover.
     cover_media_id: Mapped[UUID | None]
     created_by: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="SET NULL"))
 

@@ -28,6 +28,9 @@ class Settings(DatabaseSettings):
     s3_secret_access_key: SecretStr | None = None
 
     isbn_lookup_url: HttpUrl | None = None
+    # Open Library allows 1 request a second, or 3 from a client that names a contact address.
+    isbn_lookup_requests_per_second: float = Field(default=1, gt=0)
+    isbn_lookup_contact: str | None = Field(default=None, pattern=r"^[!-~]+$")
 
     model_base_url: HttpUrl | None = None
     model_name: str | None = None
