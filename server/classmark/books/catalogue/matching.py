@@ -1,5 +1,6 @@
 """Decides which books, classes and subjects of a file are new to the school."""
 
+import re
 import unicodedata
 from collections.abc import Iterable
 from dataclasses import dataclass
@@ -8,6 +9,9 @@ from uuid import UUID
 from classmark.books.catalogue.rows import ParsedRow
 from classmark.books.catalogue.schemas import ImportedBook
 from classmark.books.models import MAX_BOOK_COPIES
+
+# Spaces, full stops and quotation marks vary between two typings of one name.
+INSIGNIFICANT_PATTERN = re.compile(r"[\s'\"\u2018\u2019\u201c\u201d]|\.(?!\d)")
 
 
 @dataclass(frozen=True)
@@ -26,9 +30,9 @@ class ImportPlan:
 
 
 def build_match_key(*texts: str | None) -> str:
-    """Ignores case, spacing and Unicode composition. NUL cannot occur in `texts`."""
-    joined = "\0".join("".join(text.split()) if text else "" for text in texts)
-    return unicodedata.normalize("NFKC", joined).casefold()
+    """Ignores case, Unicode composition and insignificant characters. NUL cannot occur in `texts`."""
+    joined = "\0".join(text or "" for text in texts)
+    return INSIGNIFICANT_PATTERN.sub("", unicodedata.normalize("NFKC", joined).casefold())
 
 
 def build_details_key(book: ImportedBook) -> str:

@@ -1,5 +1,6 @@
 """Converts one row of a table to a book and its errors."""
 
+import re
 from dataclasses import dataclass, field
 
 from classmark.books.catalogue.cells import (
@@ -14,6 +15,7 @@ from classmark.books.schemas import MAX_NOTES_LENGTH
 from classmark.core.schemas import MAX_NAME_LENGTH, MAX_TITLE_LENGTH
 
 REPLACEMENT_CHARACTER = "\ufffd"
+TOTAL_PATTERN = re.compile(r"(?:grand |sub-?)?totals?(?: books| copies)?:?", re.IGNORECASE)
 
 
 @dataclass(slots=True)
@@ -45,9 +47,13 @@ class RowParser:
                 self._row.errors = {"missing_title": text}
             return None
         author = f"{self._get_line('author_first_name')} {self._get_line('author')}".strip()
+        title = self._get_line("title")
+        if TOTAL_PATTERN.fullmatch(title) and not author and "isbn" not in self._cells:
+            self._row.errors = {"total_row": title}
+            return None
         return ImportedBook(
             row_number=self._row.row_number,
-            title=self._truncate_text(self._get_line("title"), MAX_TITLE_LENGTH),
+            title=self._truncate_text(title, MAX_TITLE_LENGTH),
             author=self._truncate_text(author, MAX_TITLE_LENGTH) or None,
             isbn=self._parse_isbn(),
             class_name=self._parse_name("class"),

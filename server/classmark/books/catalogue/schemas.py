@@ -26,6 +26,7 @@ FileFormat = Literal["csv", "xlsx", "marc"]
 BlockingCode = Literal["title_column_missing", "too_many_classes", "too_many_subjects"]
 RowErrorCode = Literal[
     "missing_title",
+    "total_row",
     "unreadable_record",
     "invalid_isbn",
     "rounded_isbn",

@@ -6,6 +6,8 @@ from classmark.books.catalogue.schemas import ImportSource, RowErrorCode
 
 # The header is searched for, and the delimiter judged, in this many non-blank rows.
 SAMPLE_ROW_COUNT = 30
+# A row of only these characters is a horizontal rule, or the delimiters of a blank row.
+FILLER_CHARACTERS = "-=_`,;| \t"
 
 
 @dataclass(frozen=True, slots=True)
@@ -31,7 +33,10 @@ def build_table(source: ImportSource, rows: Iterator[TableRow]) -> Table:
 
 
 def trim_cells(cells: list[str]) -> list[str]:
-    trimmed = [cell.strip() for cell in cells]
-    while trimmed and not trimmed[-1]:
+    """Returns no cells for a blank row."""
+    trimmed = list(map(str.strip, cells))
+    if not "".join(trimmed).strip(FILLER_CHARACTERS):
+        return []
+    while not trimmed[-1]:
         trimmed.pop()
     return trimmed

@@ -85,6 +85,18 @@ def test_row_without_an_isbn_matches_by_title_and_author(admin):
     assert get_counts(import_file(admin, HEADER + HOLES_ROW)) == (0, 1, 0)
 
 
+def test_typographic_punctuation_does_not_prevent_a_match(admin):
+    admin.create("books", title="Charlotte\u2019s Web", author="E. B. White")
+
+    assert get_counts(import_file(admin, HEADER + "Charlotte's Web,EB White")) == (0, 1, 0)
+
+
+def test_total_row_is_skipped_and_named(previewer):
+    report = preview_file(previewer, HEADER + MOON_ROW + "Total,,,2")
+
+    assert (get_counts(report), list_errors(report)) == ((1, 0, 1), [(2, "total_row")])
+
+
 def test_editions_with_different_isbns_are_separate_books(previewer):
     content = HEADER + MOON_ROW + MOON_ROW.replace(ISBN, OTHER_ISBN)
 

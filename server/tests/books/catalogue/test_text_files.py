@@ -24,6 +24,7 @@ VARIANTS = {
     "decomposed accents": CSV.replace("ñ", "n\u0303"),
     "title above the header": "Room 4, autumn\n\n" + CSV.replace(",", ";"),
     "blank rows": CSV.replace("\n", "\n\n,,\n"),
+    "rule below the header": HEADER + "---,---,---\n" + ROWS,
     "upper-case headers": HEADER.upper() + ROWS,
     "repeated header": CSV + HEADER,
 }

@@ -35,8 +35,7 @@ def iterate_rows(text: str, delimiter: str) -> Iterator[TableRow]:
         if stream.tell() == len(text):
             return
         cells, error_code = split_record(stream, delimiter)
-        cells = trim_cells(cells[:MAX_COLUMN_COUNT])
-        if any(cell.strip(DELIMITERS) for cell in cells):
+        if cells := trim_cells(cells[:MAX_COLUMN_COUNT]):
             yield TableRow(line_number, cells, error_code)
 
 
