@@ -30,7 +30,7 @@ class ImportPlan:
 
 
 def build_match_key(*texts: str | None) -> str:
-    """Ignores case, Unicode composition and insignificant characters. NUL cannot occur in `texts`."""
+    """Ignores case, Unicode composition and insignificant characters."""
     joined = "\0".join(text or "" for text in texts)
     return INSIGNIFICANT_PATTERN.sub("", unicodedata.normalize("NFKC", joined).casefold())
 

@@ -2,6 +2,7 @@ import io
 import tracemalloc
 from zipfile import ZIP_DEFLATED, ZipFile
 
+from classmark.books.catalogue.limits import MAX_ROW_COUNT
 from tests.books.catalogue.support import (
     ISBN,
     build_xlsx,
@@ -74,6 +75,14 @@ def test_zip_bomb_is_refused(previewer):
     response = upload_file(previewer, replace_sheet(b" " * 20_000_000))
 
     assert (response.status_code, response.json()["code"]) == (413, "workbook_too_large")
+
+
+def test_sheet_above_the_row_limit_is_refused_before_it_is_parsed(previewer):
+    rows = "".join(f"<row><c><v>{index}</v></c></row>" for index in range(MAX_ROW_COUNT + 2))
+
+    response = upload_file(previewer, replace_sheet(f"<unparseable {rows}"))
+
+    assert response.json()["code"] == "too_many_rows"
 
 
 def test_damaged_sheet_is_refused(previewer):

@@ -3,20 +3,17 @@ import zlib
 from collections.abc import Iterator
 from contextlib import contextmanager
 from datetime import datetime
-from zipfile import BadZipFile, ZipFile
+from zipfile import BadZipFile
 
 from openpyxl import load_workbook
 from openpyxl.worksheet._read_only import ReadOnlyWorksheet
 
+from classmark.books.catalogue.formats.xlsx_archive import check_archive
 from classmark.books.catalogue.headers import recognize_columns
 from classmark.books.catalogue.limits import MAX_COLUMN_COUNT, MAX_LINE_COUNT
 from classmark.books.catalogue.schemas import ImportSource
 from classmark.books.catalogue.table import Table, TableRow, build_table, trim_cells
-from classmark.core.errors import InvalidInputError, TooLargeError, build_field_error
-
-MAX_EXPANDED_SIZE_BYTES = 250 * 1024 * 1024
-# Workbooks expand 5 to 25 times; a zip bomb expands about 1,000 times.
-MAX_EXPANSION_RATIO = 100
+from classmark.core.errors import InvalidInputError, build_field_error
 
 # openpyxl has no exception type of its own for damaged content. XML errors are SyntaxErrors.
 DAMAGE_ERRORS = (
@@ -32,19 +29,6 @@ def translate_damage_errors() -> Iterator[None]:
     except DAMAGE_ERRORS as error:
         message = f"file is not a readable XLSX workbook: {type(error).__name__}"
         raise InvalidInputError(message, code="damaged_file") from error
-
-
-def check_archive(data: bytes) -> None:
-    """Declared sizes can be trusted, because ZipFile stops reading a member at that size."""
-    with ZipFile(io.BytesIO(data)) as archive:
-        members = archive.infolist()
-    if not any(member.filename.startswith("xl/") for member in members):
-        raise InvalidInputError("file is a ZIP archive but not XLSX", code="unsupported_file")
-    expanded_size = sum(member.file_size for member in members)
-    limit = min(MAX_EXPANDED_SIZE_BYTES, len(data) * MAX_EXPANSION_RATIO)
-    if expanded_size > limit:
-        message = f"file must expand to at most {limit} bytes, got {expanded_size}"
-        raise TooLargeError(message, code="workbook_too_large")
 
 
 def format_cell(value: object) -> str:
