@@ -51,10 +51,10 @@ export class ApiClient {
     const response = await fetch(this.apiUrl + path, {
       method,
       headers: {
-        'Content-Type': 'application/json',
+        ...(!(body instanceof FormData) && { 'Content-Type': 'application/json' }),
         ...(this.token && { Authorization: `Bearer ${this.token}` }),
       },
-      body: JSON.stringify(body),
+      body: body instanceof FormData ? body : JSON.stringify(body),
     });
     const text = await response.text();
     if (!response.ok) {

@@ -1,8 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import type { RecordOf, Resource } from './types';
+import type { RecordOf, Resource, Schemas } from './types';
 
 type Tables = { [R in Resource]: Map<string, RecordOf<R>> };
 type Predicate<R extends Resource> = (record: RecordOf<R>) => boolean;
+
+export interface FakeMediaFile {
+  record: Schemas['MediaRecord'];
+  content: Blob;
+}
 
 interface Tombstone {
   resource: Resource;
@@ -17,6 +22,7 @@ export class FakeSchool {
   /** Assigning a new value expires every cursor, as restoring a backup does. */
   syncEpoch: string = randomUUID();
   readonly appliedMutationIds = new Set<string>();
+  readonly mediaFiles = new Map<string, FakeMediaFile>();
   private readonly onChange: () => void;
   private readonly tombstones = new Map<string, Tombstone>();
   private readonly tables: Tables = {

@@ -1,6 +1,8 @@
 import type { Route } from '../router';
 import { ACCOUNT_ROUTES } from './accounts';
 import { COPY_ROUTES } from './copies';
+import { ISBN_ROUTES } from './isbn';
+import { MEDIA_ROUTES } from './media';
 import { RECORD_ROUTES } from './records';
 import { SCHOOL_ROUTES } from './schools';
 import { SYNC_ROUTES } from './sync';
@@ -9,6 +11,8 @@ import { SYNC_ROUTES } from './sync';
 export const ROUTES: Route[] = [
   ...ACCOUNT_ROUTES,
   ...COPY_ROUTES,
+  ...ISBN_ROUTES,
+  ...MEDIA_ROUTES,
   ...SCHOOL_ROUTES,
   ...SYNC_ROUTES,
   ...RECORD_ROUTES,
