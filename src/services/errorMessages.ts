@@ -1,0 +1,40 @@
+import { ApiError } from './ApiError';
+
+const FALLBACK_MESSAGE = 'Something went wrong. Please try again.';
+
+const MESSAGES_BY_CODE: Record<string, string> = {
+  network_error: "We can't reach Classmark. Check your connection and try again.",
+  service_unavailable: 'Classmark is busy just now. Try again in a moment.',
+  rate_limited: 'Too many tries. Wait a few minutes, then try again.',
+  too_large: 'That is too large to send.',
+  validation_failed: "Some of these details can't be saved as they are.",
+  forbidden: "Your role doesn't allow this. Ask an administrator.",
+  not_found: 'That no longer exists.',
+
+  session_expired: 'Please sign in again.',
+  invalid_credentials: "That email and password don't match.",
+  email_taken: 'That email already has an account. Sign in instead.',
+  invite_not_found: "We don't know that code. Check it with your administrator.",
+  invite_used: 'That code has already been used. Ask for a new one.',
+  invite_expired: 'That code has expired. Ask for a new one.',
+  last_admin: 'A school needs at least one administrator.',
+
+  superseded: 'Someone changed this after you did, so their version was kept.',
+  record_deleted: 'This was deleted on another device.',
+  invalid_reference: 'This uses something that has since been deleted.',
+  in_use: 'Books, plans or lessons still use this.',
+  duplicate_isbn: 'A book with this ISBN is already in the library.',
+  copies_out_of_range: 'A book can have 1 to 9,999 copies.',
+  invalid_state_change: 'This tag was printed, archived or restored on another device.',
+  teacher_clash: 'That teacher already has a lesson in this period.',
+  class_clash: 'That class already has a lesson in this period.',
+};
+
+/** Words an API error code for the app's users. */
+export function describeErrorCode(code: string): string {
+  return MESSAGES_BY_CODE[code] ?? FALLBACK_MESSAGE;
+}
+
+export function describeError(error: unknown): string {
+  return error instanceof ApiError ? describeErrorCode(error.code) : FALLBACK_MESSAGE;
+}

@@ -1,0 +1,65 @@
+import { createAction, type Action } from '@reduxjs/toolkit';
+import { accountChanged } from '../session/sessionSlice';
+import { cursorExpired, pagePulled } from '../sync/syncSlice';
+import type { FailedMutation, Mutation } from './mutation';
+import { settleMutations, type MutationOutcome } from './settleMutations';
+
+export interface OutboxState {
+  /** In the order in which the user made them. */
+  mutations: readonly Mutation[];
+  failures: readonly FailedMutation[];
+  /** Maps a book that turned out to be a duplicate to the book that the server already had. */
+  replacedBookIds: Readonly<Record<string, string>>;
+  latestSentAt: number;
+}
+
+const EMPTY_OUTBOX: OutboxState = {
+  mutations: [],
+  failures: [],
+  replacedBookIds: {},
+  latestSentAt: 0,
+};
+
+export const mutationsEnqueued = createAction<Mutation[]>('outbox/mutationsEnqueued');
+export const mutationsStamped = createAction<Record<string, number>>('outbox/mutationsStamped');
+export const mutationsSettled = createAction<MutationOutcome[]>('outbox/mutationsSettled');
+export const failureDiscarded = createAction<string>('outbox/failureDiscarded');
+
+// Written without createSlice, because a bulk edit can queue thousands of whole records.
+export function outboxReducer(state: OutboxState = EMPTY_OUTBOX, action: Action): OutboxState {
+  if (accountChanged.match(action)) {
+    return { ...EMPTY_OUTBOX, ...action.payload.workspace?.outbox };
+  }
+  if (mutationsEnqueued.match(action)) {
+    return { ...state, mutations: [...state.mutations, ...action.payload] };
+  }
+  if (mutationsStamped.match(action)) {
+    const sentAtById = action.payload;
+    return {
+      ...state,
+      mutations: state.mutations.map(mutation =>
+        mutation.id in sentAtById ? { ...mutation, sentAt: sentAtById[mutation.id] } : mutation,
+      ),
+      latestSentAt: Math.max(state.latestSentAt, ...Object.values(sentAtById)),
+    };
+  }
+  if (mutationsSettled.match(action)) {
+    return settleMutations(state, action.payload);
+  }
+  if (failureDiscarded.match(action)) {
+    return { ...state, failures: state.failures.filter(({ id }) => id !== action.payload) };
+  }
+  if (pagePulled.match(action) && !action.payload.page.hasMore) {
+    const { revision } = action.payload.page;
+    const mutations = state.mutations.filter(
+      ({ acknowledgedRevision = Infinity }) => acknowledgedRevision > revision,
+    );
+    return mutations.length === state.mutations.length ? state : { ...state, mutations };
+  }
+  if (cursorExpired.match(action)) {
+    // A restored backup may lack acknowledged edits. Sending one again is harmless.
+    const mutations = state.mutations.map(item => ({ ...item, acknowledgedRevision: undefined }));
+    return { ...state, mutations };
+  }
+  return state;
+}

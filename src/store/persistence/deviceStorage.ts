@@ -1,0 +1,27 @@
+import type { KeyValueStorage } from '../../platform/KeyValueStorage';
+import { DEFAULT_PREFERENCES, type Preferences } from '../preferencesSlice';
+import type { Account } from '../session/sessionSlice';
+import { FORMAT_VERSION, readJson, writeJson } from './jsonStorage';
+
+const ACCOUNT_KEY = `${FORMAT_VERSION}/account`;
+const PREFERENCES_KEY = `${FORMAT_VERSION}/preferences`;
+
+export function loadAccount(storage: KeyValueStorage): Account | null {
+  return readJson<Account>(storage, ACCOUNT_KEY) ?? null;
+}
+
+export function saveAccount(storage: KeyValueStorage, account: Account): void {
+  writeJson(storage, ACCOUNT_KEY, account);
+}
+
+export function removeAccount(storage: KeyValueStorage): void {
+  storage.remove(ACCOUNT_KEY);
+}
+
+export function loadPreferences(storage: KeyValueStorage): Preferences {
+  return { ...DEFAULT_PREFERENCES, ...readJson<Preferences>(storage, PREFERENCES_KEY) };
+}
+
+export function savePreferences(storage: KeyValueStorage, preferences: Preferences): void {
+  writeJson(storage, PREFERENCES_KEY, preferences);
+}

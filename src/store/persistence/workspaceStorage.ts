@@ -1,0 +1,69 @@
+/** A workspace is what one user keeps on this device for one school. */
+
+import keyBy from 'lodash/keyBy';
+import sortBy from 'lodash/sortBy';
+import type { KeyValueStorage } from '../../platform/KeyValueStorage';
+import type { LocalValues } from '../localValuesSlice';
+import type { FailedMutation, Mutation } from '../outbox/mutation';
+import type { OutboxState } from '../outbox/outboxSlice';
+import type { CacheState } from '../records/cacheReducer';
+import type { Account } from '../session/sessionSlice';
+import { loadCache, saveCache } from './cacheStorage';
+import { FORMAT_VERSION, readEntries, removeKeys, writeChangedEntries } from './jsonStorage';
+
+export interface StoredWorkspace {
+  cache: CacheState;
+  outbox: Pick<OutboxState, 'mutations' | 'failures'>;
+  localValues: LocalValues;
+}
+
+export function getWorkspaceId(account: Account | null): string | null {
+  return account?.schoolId ? `${account.userId}/${account.schoolId}` : null;
+}
+
+function getPrefix(workspaceId: string): string {
+  return `${FORMAT_VERSION}/${workspaceId}/`;
+}
+
+export function loadWorkspace(storage: KeyValueStorage, workspaceId: string): StoredWorkspace {
+  const prefix = getPrefix(workspaceId);
+  return {
+    cache: loadCache(storage, `${prefix}cache/`),
+    outbox: {
+      mutations: sortBy(readEntries<Mutation>(storage, `${prefix}mutations/`), 'sequence'),
+      failures: sortBy(readEntries<FailedMutation>(storage, `${prefix}failures/`), 'editedAt'),
+    },
+    localValues: readEntries(storage, `${prefix}values/`),
+  };
+}
+
+function saveMutations(
+  storage: KeyValueStorage,
+  prefix: string,
+  previous: readonly Mutation[],
+  next: readonly Mutation[],
+): void {
+  if (previous !== next) {
+    writeChangedEntries(storage, prefix, keyBy(previous, 'id'), keyBy(next, 'id'));
+  }
+}
+
+/** A mutation leaves storage only after its failure or its pulled record has been written. */
+export function saveWorkspace(
+  storage: KeyValueStorage,
+  workspaceId: string,
+  previous: StoredWorkspace,
+  next: StoredWorkspace,
+): void {
+  const prefix = getPrefix(workspaceId);
+  if (previous.cache !== next.cache) {
+    saveCache(storage, `${prefix}cache/`, previous.cache, next.cache);
+  }
+  saveMutations(storage, `${prefix}failures/`, previous.outbox.failures, next.outbox.failures);
+  saveMutations(storage, `${prefix}mutations/`, previous.outbox.mutations, next.outbox.mutations);
+  writeChangedEntries(storage, `${prefix}values/`, previous.localValues, next.localValues);
+}
+
+export function removeWorkspace(storage: KeyValueStorage, workspaceId: string): void {
+  removeKeys(storage, getPrefix(workspaceId));
+}

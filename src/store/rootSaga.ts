@@ -1,0 +1,38 @@
+import {
+  all,
+  call,
+  delay,
+  select,
+  takeEvery,
+  takeLatest,
+  type SagaGenerator,
+} from 'typed-redux-saga';
+import { selectWorkspaceId } from './selectors/session';
+import { adoptAccount } from './session/sessionLifecycle';
+import { accountChanged, membershipReplaced } from './session/sessionSlice';
+import { maintainSocket } from './sync/socketSaga';
+import { runSyncLoop } from './sync/syncSaga';
+import type { AppDispatch, StoreServices } from './types';
+
+const RESTART_DELAY_MS = 2000;
+
+/** Runs while a school is open, and starts again after an unexpected failure. */
+function* runWorkspace(services: StoreServices): SagaGenerator<void> {
+  while (yield* select(selectWorkspaceId)) {
+    try {
+      yield* all([call(runSyncLoop, services), call(maintainSocket, services.api)]);
+    } catch (error) {
+      services.platform.crashReporter.recordError(error, 'workspace_saga');
+      yield* delay(RESTART_DELAY_MS);
+    }
+  }
+}
+
+export function* rootSaga(services: StoreServices, dispatch: AppDispatch): SagaGenerator<void> {
+  yield* takeLatest(accountChanged.match, runWorkspace, services);
+  yield* takeEvery(membershipReplaced.match, action => {
+    dispatch(adoptAccount(action.payload)).catch((error: unknown) =>
+      services.platform.crashReporter.recordError(error, 'membership_replaced'),
+    );
+  });
+}

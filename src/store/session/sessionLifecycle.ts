@@ -1,0 +1,86 @@
+/** Opens and closes an account on this device. */
+
+import type { ApiSchemas } from '../../types/records';
+import { loadAccount, removeAccount, saveAccount } from '../persistence/deviceStorage';
+import { getWorkspaceId, loadWorkspace, removeWorkspace } from '../persistence/workspaceStorage';
+import type { AppThunk } from '../types';
+import { accountChanged, type Account } from './sessionSlice';
+
+function openAccount(account: Account): AppThunk {
+  return (dispatch, _getState, { storage }) => {
+    const workspaceId = getWorkspaceId(account);
+    const workspace = workspaceId ? loadWorkspace(storage, workspaceId) : null;
+    saveAccount(storage, account);
+    dispatch(accountChanged({ account, expiredAccount: null, workspace }));
+  };
+}
+
+/** Deletes the cache, outbox and files that `account` keeps for its school. */
+function eraseSchoolData(account: Account): AppThunk<Promise<void>> {
+  return async (_dispatch, _getState, { storage, platform }) => {
+    const workspaceId = getWorkspaceId(account);
+    if (workspaceId) {
+      removeWorkspace(storage, workspaceId);
+      await platform.files.deleteAllFiles();
+    }
+  };
+}
+
+/** Opens the account as the server describes it, erasing a school that it no longer belongs to. */
+export function adoptAccount(source: ApiSchemas['Account']): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { storage }) => {
+    const { userId, email, displayName, member } = source;
+    const account = { userId, email, displayName, schoolId: member?.schoolId ?? null };
+    const previous = loadAccount(storage);
+    dispatch(openAccount(account));
+    if (previous?.userId === userId && previous.schoolId !== account.schoolId) {
+      await dispatch(eraseSchoolData(previous));
+    }
+  };
+}
+
+export function restoreSession(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { api, platform, storage }) => {
+    const account = loadAccount(storage);
+    const token = await platform.tokenStorage.getToken();
+    if (account && token) {
+      api.setToken(token);
+      dispatch(openAccount(account));
+    } else {
+      dispatch(accountChanged({ account: null, expiredAccount: account, workspace: null }));
+    }
+  };
+}
+
+/** Signs out on this device and leaves nothing of the account behind. */
+export function eraseAccount(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { api, platform, storage }) => {
+    const { account } = getState().session;
+    api.setToken(null);
+    dispatch(accountChanged({ account: null, expiredAccount: null, workspace: null }));
+    removeAccount(storage);
+    await Promise.all([
+      account && dispatch(eraseSchoolData(account)),
+      platform.tokenStorage.clearToken(),
+    ]);
+  };
+}
+
+/** Reacts to an error for which `ApiError.isAccessLost` is true. */
+export function handleAccessLost(code: string): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { api, platform }) => {
+    const { account } = getState().session;
+    if (!account) {
+      return;
+    }
+    if (code === 'account_deleted') {
+      await dispatch(eraseAccount());
+    } else if (code === 'not_a_member') {
+      await dispatch(adoptAccount({ ...account, member: null }));
+    } else {
+      api.setToken(null);
+      dispatch(accountChanged({ account: null, expiredAccount: account, workspace: null }));
+      await platform.tokenStorage.clearToken();
+    }
+  };
+}

@@ -1,0 +1,82 @@
+import { isAnyOf, type Action } from '@reduxjs/toolkit';
+import { buffers } from 'redux-saga';
+import {
+  actionChannel,
+  call,
+  delay,
+  flush,
+  put,
+  race,
+  select,
+  take,
+  type SagaGenerator,
+} from 'typed-redux-saga';
+import { ApiError } from '../../services/ApiError';
+import type { ApiClient } from '../../services/apiClient';
+import { mutationsEnqueued } from '../outbox/outboxSlice';
+import type { RootState, StoreServices } from '../types';
+import { computeBackoffMs } from './backoff';
+import { pullPage } from './pullSaga';
+import { pushOutbox } from './pushSaga';
+import { networkChanged, syncFailed, syncRequested, syncSucceeded } from './syncSlice';
+
+// Keeps devices in step when socket events are lost, as in a Redis outage.
+const POLL_INTERVAL_MS = 60_000;
+
+const isSyncTrigger = isAnyOf(syncRequested, mutationsEnqueued, networkChanged);
+
+function* exchangeChanges(api: ApiClient, isResuming: boolean): SagaGenerator<void> {
+  // Edits made while out of touch are dated with a fresh clock offset, which a pull measures.
+  let hasMore = isResuming ? yield* call(pullPage, api) : true;
+  const hasOutbox = yield* select((state: RootState) => state.outbox.mutations.length > 0);
+  hasMore ||= hasOutbox;
+  while (hasMore) {
+    yield* call(pushOutbox, api);
+    hasMore = yield* call(pullPage, api);
+  }
+}
+
+/** Returns whether the device is now in step with the server. */
+function* attemptSync(services: StoreServices, isResuming: boolean): SagaGenerator<boolean> {
+  if (!(yield* select((state: RootState) => state.sync.isNetworkConnected))) {
+    return false;
+  }
+  try {
+    yield* call(exchangeChanges, services.api, isResuming);
+    yield* put(syncSucceeded());
+    return true;
+  } catch (error) {
+    if (!(error instanceof ApiError)) {
+      services.platform.crashReporter.recordError(error, 'sync');
+    }
+    yield* put(syncFailed(error instanceof ApiError ? error.code : 'internal_error'));
+    return false;
+  }
+}
+
+function settleRequests(triggers: readonly Action[]): void {
+  triggers.filter(syncRequested.match).forEach(request => request.payload?.onSettled());
+}
+
+/** The one loop that talks to the server. Triggers that arrive during an attempt share the next. */
+export function* runSyncLoop(services: StoreServices): SagaGenerator<void> {
+  const triggerChannel = yield* actionChannel(isSyncTrigger, buffers.expanding<Action>());
+  let triggers: Action[] = [];
+  let isInStep = false;
+  try {
+    while (true) {
+      isInStep = yield* call(attemptSync, services, !isInStep);
+      settleRequests(triggers);
+
+      const failureCount = yield* select((state: RootState) => state.sync.failureCount);
+      const { trigger } = yield* race({
+        trigger: take(triggerChannel),
+        timeout: delay(failureCount > 0 ? computeBackoffMs(failureCount) : POLL_INTERVAL_MS),
+      });
+      triggers = trigger ? [trigger, ...(yield* flush(triggerChannel))] : [];
+    }
+  } finally {
+    settleRequests([...triggers, ...(yield* flush(triggerChannel))]);
+    triggerChannel.close();
+  }
+}

@@ -1,0 +1,51 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { Tag } from './records';
+
+export type RootStackParamList = {
+  SignIn: undefined;
+  SignUp: undefined;
+  WorkspaceSetup: undefined;
+  FirstSync: undefined;
+
+  Home: undefined;
+  Settings: undefined;
+  Invites: undefined;
+  SyncStatus: undefined;
+
+  Library: { isSearchFocused?: boolean; isTagged?: boolean } | undefined;
+  BookDetail: { bookId: string };
+  /** Without `bookId` it adds a book; a given `isbn` is filled in and looked up. */
+  BookEditor: { bookId?: string; isbn?: string } | undefined;
+  ImportBooks: undefined;
+  Scanner: undefined;
+
+  Classes: undefined;
+  ClassDetail: { classId: string };
+
+  Tags: { bookId?: string } | undefined;
+  TagDetail: { tagId: string };
+  Templates: { bookIds?: string[] } | undefined;
+  /** With `tagId` it edits that tag; several `bookIds` make one tag for each book. */
+  TagEditor: { tagId?: string; templateId?: Tag['templateId']; bookIds?: string[] } | undefined;
+  PrintSheet: { tagIds: string[] };
+  RecentFiles: undefined;
+
+  Plans: undefined;
+  PlanEditor: { planId?: string } | undefined;
+  AiPlan: undefined;
+  ExportPlans: undefined;
+
+  Timetable: undefined;
+  SlotGenerator: undefined;
+};
+
+export type RouteName = keyof RootStackParamList;
+
+export type ScreenProps<Name extends RouteName> = NativeStackScreenProps<RootStackParamList, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    // Types `useNavigation()` without a type argument.
+    interface RootParamList extends RootStackParamList {}
+  }
+}
