@@ -6,7 +6,7 @@ from typing import Any
 
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
-from fastapi.middleware.gzip import GZipMiddleware
+from starlette.middleware.gzip import DEFAULT_EXCLUDED_CONTENT_TYPES, GZipMiddleware
 
 from classmark.api import create_api
 from classmark.core.error_handlers import register_error_handlers
@@ -16,6 +16,8 @@ from classmark.sync.hub import NotificationHub
 
 # The default level, 9, costs 2.6 times the CPU for 4% fewer bytes.
 GZIP_LEVEL = 3
+# A PDF's streams are already compressed.
+GZIP_EXCLUDED_TYPES = (*DEFAULT_EXCLUDED_CONTENT_TYPES, "application/pdf")
 
 
 def create_app(settings: Settings | None = None) -> FastAPI:
@@ -32,7 +34,9 @@ def create_app(settings: Settings | None = None) -> FastAPI:
 
     app = create_api(lifespan=manage_services)
     register_error_handlers(app)
-    app.add_middleware(GZipMiddleware, compresslevel=GZIP_LEVEL)
+    app.add_middleware(
+        GZipMiddleware, compresslevel=GZIP_LEVEL, exclude_content_types=GZIP_EXCLUDED_TYPES
+    )
     app.add_middleware(
         CORSMiddleware,
         allow_origins=app_settings.cors_origins,

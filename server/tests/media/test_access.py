@@ -73,3 +73,9 @@ def test_list_continues_at_its_cursor(admin):
     cursor = admin.get("/media", limit=2).json()["nextCursor"]
 
     assert list_file_names(admin, cursor=cursor) == ["1.pdf"]
+
+
+def test_pdf_is_not_compressed_again(admin):
+    media = create_media(admin, PDF.ljust(10_000))
+
+    assert admin.get(media["url"]).headers["content-length"] == "10000"
