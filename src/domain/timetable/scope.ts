@@ -1,0 +1,17 @@
+import type { Lesson, TimetableScope } from './types';
+
+export function filterLessons(lessons: readonly Lesson[], scope: TimetableScope): Lesson[] {
+  switch (scope.kind) {
+    case 'school':
+      return [...lessons];
+    case 'class':
+      return lessons.filter(({ entry }) => entry.classId === scope.classId);
+    case 'teacher':
+      return lessons.filter(({ entry }) => entry.teacherId === scope.teacherId);
+  }
+}
+
+/** Names the other party of a lesson: the class in a teacher's view, otherwise the teacher. */
+export function getCounterpartName(lesson: Lesson, scope: TimetableScope): string {
+  return scope.kind === 'teacher' ? lesson.className : lesson.teacherName;
+}
