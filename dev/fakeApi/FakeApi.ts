@@ -92,6 +92,20 @@ export class FakeApi {
     };
   }
 
+  /** Never answers the next request, like a dead connection. Resolves when it arrives. */
+  stallNextRequest(prefix: string): Promise<void> {
+    return new Promise(resolve => {
+      const removeInterceptor = this.addInterceptor({
+        prefix,
+        intercept: () => {
+          removeInterceptor();
+          resolve();
+          return new Promise(() => undefined);
+        },
+      });
+    });
+  }
+
   /** Refuses the next `count` requests, or all until the returned function is called. */
   refuseRequests(prefix: string, { status, ...body }: Refusal, count = Infinity): () => void {
     let remainingCount = count;

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { parseIsbn } from '../../src/domain/isbn';
 import type { Resource } from './types';
 
 const id = z.string().min(1);
@@ -10,6 +11,9 @@ const optionalText = z
   .trim()
   .nullish()
   .transform(value => value || null);
+const isbn = optionalText
+  .transform(value => value && parseIsbn(value).isbn)
+  .pipe(z.string().nullable());
 const timestamp = z.iso.datetime({ offset: true });
 const timeOfDay = z.iso.time({ precision: -1 });
 const weekDay = z.int().min(1).max(7);
@@ -39,7 +43,7 @@ export const EDIT_SCHEMAS = {
   books: z.object({
     title: requiredText,
     author: optionalText,
-    isbn: optionalText,
+    isbn,
     classId: optionalId,
     subjectId: optionalId,
     gradeLevel: optionalText,

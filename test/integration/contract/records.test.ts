@@ -83,6 +83,18 @@ describeContract('saving records', context => {
     ]);
   });
 
+  it('stores an ISBN-10 as its ISBN-13', async () => {
+    const book = await createBook(context.admin, { isbn: '1-234-56783-0' });
+
+    expect(book.isbn).toBe('9781234567835');
+  });
+
+  it('refuses an ISBN with a wrong check digit', async () => {
+    const refusal = await getRefusal(createBook(context.admin, { isbn: '9780000000001' }));
+
+    expect(refusal).toMatchObject({ status: 422, fieldErrors: { isbn: expect.any(String) } });
+  });
+
   it('answers a duplicate ISBN with the existing book', async () => {
     const { id } = await createBook(context.admin, { isbn: '9781234567897' });
 
