@@ -1,6 +1,8 @@
 import { createAction, type Action } from '@reduxjs/toolkit';
+import omit from 'lodash/omit';
 import { accountChanged } from '../session/sessionSlice';
 import { cursorExpired, pagePulled } from '../sync/syncSlice';
+import { replaceBookReferences } from './duplicateBooks';
 import type { FailedMutation, Mutation } from './mutation';
 import { settleMutations, type MutationOutcome } from './settleMutations';
 
@@ -25,13 +27,24 @@ export const mutationsStamped = createAction<Record<string, number>>('outbox/mut
 export const mutationsSettled = createAction<MutationOutcome[]>('outbox/mutationsSettled');
 export const failureDiscarded = createAction<string>('outbox/failureDiscarded');
 
+function enqueueMutations(state: OutboxState, added: Mutation[]): OutboxState {
+  // A retried duplicate is a book of its own again.
+  const createdIds = added
+    .filter(({ operation }) => operation.kind === 'create')
+    .map(({ record }) => record.id);
+  const replacedBookIds = omit(state.replacedBookIds, createdIds);
+  // A form that was open during the sync can still hold the id of a duplicate.
+  const mutations = added.map(mutation => replaceBookReferences(mutation, replacedBookIds));
+  return { ...state, mutations: [...state.mutations, ...mutations], replacedBookIds };
+}
+
 // Written without createSlice, because a bulk edit can queue thousands of whole records.
 export function outboxReducer(state: OutboxState = EMPTY_OUTBOX, action: Action): OutboxState {
   if (accountChanged.match(action)) {
     return { ...EMPTY_OUTBOX, ...action.payload.workspace?.outbox };
   }
   if (mutationsEnqueued.match(action)) {
-    return { ...state, mutations: [...state.mutations, ...action.payload] };
+    return enqueueMutations(state, action.payload);
   }
   if (mutationsStamped.match(action)) {
     const sentAtById = action.payload;

@@ -1,7 +1,8 @@
+import uniqBy from 'lodash/uniqBy';
 import type { ErrorResponse } from '../../services/ApiError';
-import type { FailedMutation, Mutation } from './mutation';
+import { resolveDuplicateBook } from './duplicateBooks';
+import { isMutationOf, type FailedMutation, type Mutation } from './mutation';
 import type { OutboxState } from './outboxSlice';
-import { replaceBookIds } from './replaceBookIds';
 
 export type MutationOutcome =
   | { mutationId: string; revision: number; supersededFields: string[]; error?: never }
@@ -30,18 +31,22 @@ function findFailure(mutation: Mutation, outcome: MutationOutcome): FailedMutati
   return { ...mutation, operation: { kind: 'update', changedFields }, error };
 }
 
-function findExistingBookId({ operation, error }: FailedMutation): string | null {
+function addFailure(state: OutboxState, failure: FailedMutation): OutboxState {
+  const { error, ...mutation } = failure;
   const existingId = error.conflict?.id;
-  const isDuplicate = operation.kind === 'create' && error.code === 'duplicate_isbn';
-  return isDuplicate && typeof existingId === 'string' ? existingId : null;
+  const isDuplicate = mutation.operation.kind === 'create' && error.code === 'duplicate_isbn';
+  if (isDuplicate && isMutationOf(mutation, 'books') && typeof existingId === 'string') {
+    return resolveDuplicateBook(state, mutation, error, existingId);
+  }
+  // A mutation that is sent again after the cursor expired can fail a second time.
+  return { ...state, failures: uniqBy([...state.failures, failure], 'id') };
 }
 
 /** Applies the server's answers: acknowledges, or moves to the failures, each sent mutation. */
 export function settleMutations(state: OutboxState, outcomes: MutationOutcome[]): OutboxState {
   const outcomesById = new Map(outcomes.map(outcome => [outcome.mutationId, outcome]));
   const mutations: Mutation[] = [];
-  const failures = [...state.failures];
-  const existingBookIds: Record<string, string> = {};
+  const newFailures: FailedMutation[] = [];
 
   for (const mutation of state.mutations) {
     const outcome = outcomesById.get(mutation.id);
@@ -54,12 +59,8 @@ export function settleMutations(state: OutboxState, outcomes: MutationOutcome[])
     }
     const failure = findFailure(mutation, outcome);
     if (failure) {
-      failures.push(failure);
-      const existingBookId = findExistingBookId(failure);
-      if (existingBookId) {
-        existingBookIds[failure.record.id] = existingBookId;
-      }
+      newFailures.push(failure);
     }
   }
-  return replaceBookIds({ ...state, mutations, failures }, existingBookIds);
+  return newFailures.reduce(addFailure, { ...state, mutations });
 }

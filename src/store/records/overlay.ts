@@ -4,7 +4,8 @@ import type { PulledResourceName, RecordTypes } from '../../types/records';
 import { isMutationOf, type Mutation } from '../outbox/mutation';
 import { getShardKey, type Shard, type Table } from './table';
 
-function applyMutation<R extends PulledResourceName>(
+/** Returns undefined if the record does not exist afterwards. */
+export function applyMutation<R extends PulledResourceName>(
   current: RecordTypes[R] | undefined,
   { operation, record, acknowledgedRevision }: Mutation<R>,
 ): RecordTypes[R] | undefined {
