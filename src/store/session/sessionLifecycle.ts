@@ -54,8 +54,9 @@ export function restoreSession(): AppThunk<Promise<void>> {
 
 /** Signs out on this device and leaves nothing of the account behind. */
 export function eraseAccount(): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { api, platform, storage }) => {
-    const { account } = getState().session;
+  return async (dispatch, _getState, { api, platform, storage }) => {
+    // Read from storage, because the session can expire while a sign-out awaits the server.
+    const account = loadAccount(storage);
     api.setToken(null);
     dispatch(accountChanged({ account: null, expiredAccount: null, workspace: null }));
     removeAccount(storage);
