@@ -7,7 +7,7 @@ export const FORMAT_VERSION = 'v1';
 export function readJson<T>(storage: KeyValueStorage, key: string): T | undefined {
   const text = storage.getString(key);
   try {
-    return text === undefined ? undefined : JSON.parse(text);
+    return text === undefined ? undefined : (JSON.parse(text) ?? undefined);
   } catch {
     return undefined;
   }

@@ -12,7 +12,9 @@ import { takeNextBatch } from './takeNextBatch';
  */
 function computeSentAt(mutation: Mutation, { sync, outbox }: RootState): number {
   const baseTime = mutation.baseUpdatedAt ? Date.parse(mutation.baseUpdatedAt) : 0;
-  return Math.max(mutation.editedAt + sync.clockOffsetMs, baseTime + 1, outbox.latestSentAt + 1);
+  // An edit lies in the future if the device's clock has been put back since.
+  const editedAt = Math.min(mutation.editedAt, Date.now());
+  return Math.max(editedAt + sync.clockOffsetMs, baseTime + 1, outbox.latestSentAt + 1);
 }
 
 function selectStampedBatch(state: RootState): (Mutation & { sentAt: number })[] {

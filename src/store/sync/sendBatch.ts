@@ -1,4 +1,4 @@
-import { ApiError } from '../../services/ApiError';
+import { ApiError, hasErrorCode } from '../../services/ApiError';
 import type { ApiClient } from '../../services/apiClient';
 import {
   putRecord,
@@ -64,6 +64,11 @@ export async function sendBatch(api: ApiClient, batch: Mutation[]): Promise<Muta
     const results = await putRecordBatch(api, first.resource, batch.map(buildEdit));
     return batch.map((mutation, index) => convertBatchResult(mutation.id, results[index]));
   } catch (error) {
+    if (hasErrorCode(error, 'too_large') && batch.length > 1) {
+      const middleIndex = Math.ceil(batch.length / 2);
+      const firstOutcomes = await sendBatch(api, batch.slice(0, middleIndex));
+      return [...firstOutcomes, ...(await sendBatch(api, batch.slice(middleIndex)))];
+    }
     if (error instanceof ApiError && !error.isRetryable && !error.isAccessLost) {
       return batch.map(mutation => ({ mutationId: mutation.id, error: error.response }));
     }

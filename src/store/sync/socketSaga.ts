@@ -6,6 +6,9 @@ import type { RootState } from '../types';
 import { computeBackoffMs } from './backoff';
 import { networkChanged, syncRequested } from './syncSlice';
 
+// A failing server can accept each socket and close it at once, which must count as a failure.
+const STABLE_CONNECTION_MS = 10_000;
+
 type SocketEvent = { type: 'change'; revision: number } | { type: 'close'; wasOpen: boolean };
 
 const selectRevision = (state: RootState): number => state.cache.position?.revision ?? 0;
@@ -48,6 +51,7 @@ export function* maintainSocket(api: ApiClient): SagaGenerator<void> {
       yield* take(networkChanged.match);
       continue;
     }
+    const startedAt = Date.now();
     // After a network change the old socket can stay silent without ever closing.
     const { wasOpen } = yield* race({
       wasOpen: call(listenUntilClosed, api),
@@ -60,7 +64,8 @@ export function* maintainSocket(api: ApiClient): SagaGenerator<void> {
       // The server closes the socket when access changes; the pull finds out how.
       yield* put(syncRequested());
     }
-    failureCount = wasOpen ? 0 : failureCount + 1;
+    const wasStable = wasOpen && Date.now() - startedAt >= STABLE_CONNECTION_MS;
+    failureCount = wasStable ? 0 : failureCount + 1;
     yield* race([delay(computeBackoffMs(failureCount)), take(networkChanged.match)]);
   }
 }

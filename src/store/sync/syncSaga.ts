@@ -13,6 +13,7 @@ import {
 } from 'typed-redux-saga';
 import { ApiError } from '../../services/ApiError';
 import type { ApiClient } from '../../services/apiClient';
+import { isPending } from '../outbox/mutation';
 import { mutationsEnqueued } from '../outbox/outboxSlice';
 import type { RootState, StoreServices } from '../types';
 import { computeBackoffMs } from './backoff';
@@ -25,12 +26,13 @@ const POLL_INTERVAL_MS = 60_000;
 
 const isSyncTrigger = isAnyOf(syncRequested, mutationsEnqueued, networkChanged);
 
+const selectHasPendingMutations = (state: RootState): boolean =>
+  state.outbox.mutations.some(isPending);
+
 function* exchangeChanges(api: ApiClient, isResuming: boolean): SagaGenerator<void> {
   // Edits made while out of touch are dated with a fresh clock offset, which a pull measures.
   let hasMore = isResuming ? yield* call(pullPage, api) : true;
-  const hasOutbox = yield* select((state: RootState) => state.outbox.mutations.length > 0);
-  hasMore ||= hasOutbox;
-  while (hasMore) {
+  while (hasMore || (yield* select(selectHasPendingMutations))) {
     yield* call(pushOutbox, api);
     hasMore = yield* call(pullPage, api);
   }
@@ -65,7 +67,12 @@ export function* runSyncLoop(services: StoreServices): SagaGenerator<void> {
   let isInStep = false;
   try {
     while (true) {
-      isInStep = yield* call(attemptSync, services, !isInStep);
+      // A request from before a network change can hang until its timeout. Repeating it is safe.
+      const outcome: { isInStep?: boolean } = yield* race({
+        isInStep: call(attemptSync, services, !isInStep),
+        networkChange: take(networkChanged.match),
+      });
+      isInStep = outcome.isInStep ?? false;
       settleRequests(triggers);
 
       const failureCount = yield* select((state: RootState) => state.sync.failureCount);
