@@ -13,7 +13,13 @@ export const radii = {
   pill: 999,
 } as const;
 
-export const sizes = { touchTarget: 44, field: 48, button: 52, maxContentWidth: 720 } as const;
+export const sizes = {
+  touchTarget: 44,
+  field: 48,
+  button: 52,
+  header: 56,
+  maxContentWidth: 720,
+} as const;
 
 /** PostScript names, which are also the file names in `src/assets/fonts`. */
 export const fonts = {
@@ -33,6 +39,9 @@ export const typography = {
   smallStrong: { fontFamily: fonts.bold, fontSize: 13, lineHeight: 18 },
   caption: { fontFamily: fonts.semiBold, fontSize: 12, lineHeight: 16 },
 } as const;
+
+/** The system's text size is followed up to this factor. */
+export const MAX_FONT_SCALE = 1.6;
 
 export const motion = {
   pressScale: 0.96,

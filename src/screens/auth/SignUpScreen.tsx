@@ -1,0 +1,6 @@
+import type { ReactElement } from 'react';
+import { Logo } from '../../components/common/Logo';
+
+export function SignUpScreen(): ReactElement {
+  return <Logo />;
+}

@@ -1,0 +1,10 @@
+import type { ReactElement } from 'react';
+import { Screen } from '../../components/layout/Screen';
+
+export function HomeScreen(): ReactElement {
+  return (
+    <Screen title="Home" isTopLevel>
+      {null}
+    </Screen>
+  );
+}
