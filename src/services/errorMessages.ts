@@ -28,6 +28,11 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   invalid_state_change: 'This tag was printed, archived or restored on another device.',
   teacher_clash: 'That teacher already has a lesson in this period.',
   class_clash: 'That class already has a lesson in this period.',
+
+  storage_not_configured: "Your school's Classmark isn't set up to store files.",
+  storage_unavailable: "Files can't be stored just now.",
+  unsupported_media_type: "This kind of file can't be uploaded.",
+  file_missing: 'This file is no longer on this device.',
 };
 
 /** Words an API error code for the app's users. */

@@ -5,9 +5,11 @@ import { preferencesReducer } from './preferencesSlice';
 import { cacheReducer } from './records/cacheReducer';
 import { sessionReducer } from './session/sessionSlice';
 import { syncReducer } from './sync/syncSlice';
+import { coversReducer } from './uploads/coversSlice';
 
 export const rootReducer = combineReducers({
   cache: cacheReducer,
+  covers: coversReducer,
   localValues: localValuesReducer,
   outbox: outboxReducer,
   preferences: preferencesReducer,

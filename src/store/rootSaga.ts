@@ -13,6 +13,8 @@ import { accountChanged, membershipReplaced } from './session/sessionSlice';
 import { maintainSocket } from './sync/socketSaga';
 import { runSyncLoop } from './sync/syncSaga';
 import type { AppDispatch, StoreServices } from './types';
+import { loadRequestedCovers } from './uploads/coverSaga';
+import { runUploadLoop } from './uploads/uploadSaga';
 
 const RESTART_DELAY_MS = 2000;
 
@@ -20,7 +22,12 @@ const RESTART_DELAY_MS = 2000;
 function* runWorkspace(services: StoreServices): SagaGenerator<void> {
   while (yield* select(selectWorkspaceId)) {
     try {
-      yield* all([call(runSyncLoop, services), call(maintainSocket, services.api)]);
+      yield* all([
+        call(runSyncLoop, services),
+        call(maintainSocket, services.api),
+        call(runUploadLoop, services),
+        call(loadRequestedCovers, services),
+      ]);
     } catch (error) {
       services.platform.crashReporter.recordError(error, 'workspace_saga');
       yield* delay(RESTART_DELAY_MS);

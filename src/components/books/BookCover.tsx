@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Image, StyleSheet, View } from 'react-native';
 import { accents, fonts, radii } from '../../constants/theme';
 import { getInitials } from '../../domain/text';
+import { useCoverUri } from '../../hooks/useCoverUri';
 import { useRecord } from '../../hooks/useRecord';
 import { createThemedStyles } from '../../hooks/useTheme';
 import type { Book } from '../../types/records';
@@ -15,10 +16,11 @@ interface BookCoverProps {
   width?: number;
 }
 
-/** A drawn cover: the title's initials on its subject's colour. */
+/** The cover image over a drawn one, which shows until it loads or if it cannot be decoded. */
 export function BookCover({ book, width = 46 }: BookCoverProps): ReactElement {
   const styles = useStyles();
   const subject = useRecord('subjects', book.subjectId);
+  const uri = useCoverUri(book.coverMediaId);
   const frame = {
     width,
     height: width * ASPECT_RATIO,
@@ -41,6 +43,18 @@ export function BookCover({ book, width = 46 }: BookCoverProps): ReactElement {
           {getInitials(book.title)}
         </AppText>
       )}
+      {uri ? (
+        <Image
+          // A recycled row must not show the previous book's image while this one loads.
+          key={uri}
+          testID="cover-image"
+          source={{ uri }}
+          // Android would otherwise decode a photo at its full size.
+          resizeMethod="resize"
+          accessibilityIgnoresInvertColors
+          style={StyleSheet.absoluteFill}
+        />
+      ) : null}
     </View>
   );
 }
