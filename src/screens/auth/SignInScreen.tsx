@@ -1,6 +1,53 @@
+import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { Logo } from '../../components/common/Logo';
+import { useForm } from 'react-hook-form';
+import { Notice } from '../../components/common/Notice';
+import { signInSchema } from '../../domain/accountSchemas';
+import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
+import { signIn } from '../../store/session/sessionActions';
+import type { ScreenProps } from '../../types/navigation';
+import { AuthForm } from './AuthForm';
+import { AuthLayout } from './AuthLayout';
+import { EmailField, PasswordField } from './CredentialFields';
+import { useRequestSubmit } from './useRequestSubmit';
 
-export function SignInScreen(): ReactElement {
-  return <Logo />;
+export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElement {
+  const dispatch = useAppDispatch();
+  const expiredAccount = useAppSelector(state => state.session.expiredAccount);
+  const form = useForm({
+    resolver: zodResolver(signInSchema),
+    defaultValues: { email: expiredAccount?.email ?? '', password: '' },
+  });
+  const submission = useRequestSubmit(form, values => dispatch(signIn(values)), {
+    invalid_credentials: 'password',
+  });
+
+  return (
+    <AuthLayout
+      title="Welcome back"
+      subtitle="Your books, plans and timetable in one place."
+      link={{
+        prompt: 'New here?',
+        label: 'Create an account',
+        onPress: () => navigation.navigate('SignUp'),
+      }}
+    >
+      {expiredAccount && (
+        <Notice message="Your session has expired. Sign in again to send any waiting changes." />
+      )}
+      <AuthForm submitLabel="Sign in" {...submission}>
+        <EmailField
+          control={form.control}
+          name="email"
+          onSubmitEditing={() => form.setFocus('password')}
+        />
+        <PasswordField
+          control={form.control}
+          name="password"
+          autoComplete="current-password"
+          onSubmitEditing={submission.onSubmit}
+        />
+      </AuthForm>
+    </AuthLayout>
+  );
 }
