@@ -13,7 +13,7 @@ export async function setCameraPermission(page: Page, permission: CameraPermissi
   });
 }
 
-/** Waits until the scanner is active, then reports `code` for one frame. */
+/** Waits until the scanner is active, then holds `code` in view for one scan. */
 export async function scanCode(page: Page, code: string): Promise<void> {
   await page.locator(`.${CAMERA_CONTROL_CLASS}`).waitFor();
   await page.evaluate(

@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { View } from 'react-native';
 import { act } from '@testing-library/react-native';
+import { CONFIRMATION_FRAME_COUNT } from '../../src/domain/scanning/frameFilter';
 import type { Camera, CameraPermission, CodeScannerProps } from '../../src/platform/Camera';
 
 export class FakeCamera implements Camera {
@@ -26,7 +27,7 @@ export class FakeCamera implements Camera {
   readonly CodeScanner = createCodeScanner(this);
 
   /** Shows the code `value` to the running camera for `frameCount` frames. */
-  detectCode(value: string, frameCount = 1): void {
+  detectCode(value: string, frameCount = CONFIRMATION_FRAME_COUNT): void {
     if (!this.activeScanner) {
       throw new Error(`Cannot detect ${value}: no CodeScanner with isActive is mounted`);
     }

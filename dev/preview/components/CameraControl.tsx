@@ -1,5 +1,7 @@
+import { times } from 'lodash';
 import { type ChangeEvent, type ReactNode, useEffectEvent, useLayoutEffect, useState } from 'react';
 import { createPortal } from 'react-dom';
+import { CONFIRMATION_FRAME_COUNT } from '../../../src/domain/scanning/frameFilter';
 import { decodeCodes } from '../platform/codeDecoder';
 import { CAMERA_CONTROL_CLASS, CODE_DETECTED_EVENT } from '../protocol';
 import './systemControls.css';
@@ -12,9 +14,12 @@ interface CameraControlProps {
 /** Rendered in a portal, because the app draws its own views over the camera's picture. */
 export function CameraControl({ webcamError, onCodeDetected }: CameraControlProps): ReactNode {
   const [imageError, setImageError] = useState<string | null>(null);
+  const showToCamera = (value: string): void => {
+    times(CONFIRMATION_FRAME_COUNT, () => onCodeDetected(value));
+  };
   const handleCodeEvent = useEffectEvent((event: Event) => {
     if (event instanceof CustomEvent) {
-      onCodeDetected(String(event.detail));
+      showToCamera(String(event.detail));
     }
   });
 
@@ -34,14 +39,14 @@ export function CameraControl({ webcamError, onCodeDetected }: CameraControlProp
     input.value = '';
     setImageError(code ? null : `No code found in ${image.name}.`);
     if (code) {
-      onCodeDetected(code);
+      showToCamera(code);
     }
   }
 
   return createPortal(
     <details className={CAMERA_CONTROL_CLASS}>
       <summary>Simulate</summary>
-      <form action={formData => onCodeDetected(String(formData.get('code')))}>
+      <form action={formData => showToCamera(String(formData.get('code')))}>
         {webcamError && <p>No webcam: {webcamError}</p>}
         <input required name="code" aria-label="Simulated code" placeholder="Type a code" />
         <button>Simulate scan</button>

@@ -9,7 +9,7 @@ interface SegmentedControlProps<T> {
   label: string;
   options: readonly { value: T; label: string }[];
   value: T;
-  onChange(value: T): void;
+  onChange(value: NoInfer<T>): void;
 }
 
 export function SegmentedControl<T extends string | number>({
