@@ -4,9 +4,12 @@ import { useConfirm } from './useConfirm';
 
 /**
  * Asks before the screen is left with unsaved changes. Call the returned function after saving,
- * before navigating away.
+ * before navigating away. `onLeave` runs when it is left with changes, to drop stored ones.
  */
-export function useUnsavedChangesGuard(hasUnsavedChanges: boolean): () => void {
+export function useUnsavedChangesGuard(
+  hasUnsavedChanges: boolean,
+  onLeave?: () => void,
+): () => void {
   const navigation = useNavigation();
   const confirm = useConfirm();
   const isLeavingAllowed = useRef(false);
@@ -23,6 +26,7 @@ export function useUnsavedChangesGuard(hasUnsavedChanges: boolean): () => void {
       }));
     if (shouldLeave) {
       navigation.dispatch(data.action);
+      onLeave?.();
     }
   });
 
