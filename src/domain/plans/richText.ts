@@ -1,5 +1,6 @@
 import { Parser } from 'htmlparser2';
-import { escape, unescape } from 'lodash';
+import escape from 'lodash/escape';
+import unescape from 'lodash/unescape';
 
 const EDITOR_TAGS = new Set(['p', 'br', 'strong', 'em', 'u', 'h3', 'ul', 'ol', 'li']);
 /** Elements whose content is code, which is removed with them. */
@@ -31,12 +32,9 @@ export function sanitizeRichText(html: string): string {
   return parts.join('');
 }
 
-/** Returns the words of `html`, with a space between blocks. */
+/** Returns the words of the editor's `html`. It skips the parser, so a search can scan every plan. */
 export function extractPlainText(html: string): string {
-  // Sanitised HTML has only attribute-free tags and the entities that `unescape` knows.
-  const text = sanitizeRichText(html)
-    .replace(/<\/?(strong|em|u)>/g, '')
-    .replace(/<[^>]+>/g, ' ');
+  const text = html.replace(/<\/?(strong|em|u)>/g, '').replace(/<[^<>]*>|&nbsp;/g, ' ');
   return unescape(text).replace(/\s+/g, ' ').trim();
 }
 
