@@ -10,6 +10,7 @@ import { ImportBooksScreen } from '../screens/library/import/ImportBooksScreen';
 import { AiPlanScreen } from '../screens/plans/AiPlanScreen';
 import { ExportPlansScreen } from '../screens/plans/ExportPlansScreen';
 import { PlanEditorScreen } from '../screens/plans/PlanEditorScreen';
+import { PlanSectionScreen } from '../screens/plans/PlanSectionScreen';
 import { PlansScreen } from '../screens/plans/PlansScreen';
 import { ScannerScreen } from '../screens/scanner/ScannerScreen';
 import { InvitesScreen } from '../screens/settings/InvitesScreen';
@@ -47,6 +48,7 @@ export function SchoolStack(): ReactElement {
       <Stack.Screen name="RecentFiles" component={RecentFilesScreen} />
       <Stack.Screen name="Plans" component={PlansScreen} />
       <Stack.Screen name="PlanEditor" component={PlanEditorScreen} />
+      <Stack.Screen name="PlanSection" component={PlanSectionScreen} />
       <Stack.Screen name="AiPlan" component={AiPlanScreen} />
       <Stack.Screen name="ExportPlans" component={ExportPlansScreen} />
       <Stack.Screen name="Timetable" component={TimetableScreen} />

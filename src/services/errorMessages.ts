@@ -25,7 +25,7 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   in_use: 'Books, plans or lessons still use this.',
   duplicate_isbn: 'A book with this ISBN is already in the library.',
   copies_out_of_range: 'A book can have 1 to 9,999 copies.',
-  invalid_state_change: 'This tag was printed, archived or restored on another device.',
+  invalid_state_change: 'Its status was changed on another device.',
   teacher_clash: 'That teacher already has a lesson in this period.',
   class_clash: 'That class already has a lesson in this period.',
 
@@ -33,6 +33,13 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   storage_unavailable: "Files can't be stored just now.",
   unsupported_media_type: "This kind of file can't be uploaded.",
   file_missing: 'This file is no longer on this device.',
+
+  quota_exceeded: "You've used all of today's AI drafts.",
+  model_not_configured: "AI drafting isn't set up for your school. Ask whoever runs Classmark.",
+  model_refused: "The AI wouldn't write this lesson. Reword the topic or notes and try again.",
+  model_timeout: "The AI took too long. Try again: this didn't use one of your drafts.",
+  model_failed: "The AI isn't answering. Try again later: this didn't use one of your drafts.",
+  worker_unavailable: "AI drafting is paused. Try again later: this didn't use one of your drafts.",
 };
 
 /** Words an API error code for the app's users. */

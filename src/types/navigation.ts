@@ -1,5 +1,13 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { Tag } from './records';
+import type { LessonValues } from '../domain/plans/planForm';
+import type { SectionField } from '../domain/plans/planView';
+import type { ApiSchemas, Tag } from './records';
+
+/** The plan with `planId`, or else a new one, which starts with `lesson` if given. */
+export interface PlanTarget {
+  planId?: string;
+  lesson?: LessonValues;
+}
 
 export type RootStackParamList = {
   SignIn: undefined;
@@ -31,8 +39,9 @@ export type RootStackParamList = {
   RecentFiles: undefined;
 
   Plans: undefined;
-  PlanEditor: { planId?: string } | undefined;
-  AiPlan: undefined;
+  PlanEditor: (PlanTarget & Pick<ApiSchemas['GeneratedPlan'], 'notice'>) | undefined;
+  PlanSection: { target: PlanTarget; field: SectionField };
+  AiPlan: { lesson: LessonValues; topic: string } | undefined;
   ExportPlans: undefined;
 
   Timetable: undefined;

@@ -3,6 +3,7 @@ import { ACCOUNT_ROUTES } from './accounts';
 import { COPY_ROUTES } from './copies';
 import { ISBN_ROUTES } from './isbn';
 import { MEDIA_ROUTES } from './media';
+import { PLAN_ROUTES } from './plans';
 import { RECORD_ROUTES } from './records';
 import { SCHOOL_ROUTES } from './schools';
 import { SYNC_ROUTES } from './sync';
@@ -13,6 +14,7 @@ export const ROUTES: Route[] = [
   ...COPY_ROUTES,
   ...ISBN_ROUTES,
   ...MEDIA_ROUTES,
+  ...PLAN_ROUTES,
   ...SCHOOL_ROUTES,
   ...SYNC_ROUTES,
   ...RECORD_ROUTES,
