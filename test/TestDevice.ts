@@ -1,7 +1,7 @@
 import { selectRecord, selectTable } from '../src/store/selectors/records';
 import { selectSessionStage } from '../src/store/selectors/session';
 import { signIn } from '../src/store/session/sessionActions';
-import { type RunningStore, startStore } from '../src/store/startStore';
+import { type AppStore, type RunningStore, startStore } from '../src/store/startStore';
 import { synchronize } from '../src/store/sync/syncActions';
 import type { AppDispatch, RootState } from '../src/store/types';
 import type { PulledResourceName, RecordTypes } from '../src/types/records';
@@ -24,6 +24,10 @@ export class TestDevice {
 
   static async start(apiUrl: string, services = createFakeServices()): Promise<TestDevice> {
     return new TestDevice(apiUrl, services, await startStore(services, apiUrl));
+  }
+
+  get store(): AppStore {
+    return this.running.store;
   }
 
   get dispatch(): AppDispatch {

@@ -4,15 +4,17 @@ import { synchronize } from '../store/sync/syncActions';
 import { useAppDispatch } from './useAppStore';
 import { useTheme } from './useTheme';
 
-/** Returns the `refreshControl` of a list: pulling down syncs with the server. */
-export function useRefreshControl(): ReactElement<RefreshControlProps> {
+/** Returns the `refreshControl` of a list: pulling down syncs, and also runs `onRefresh`. */
+export function useRefreshControl(
+  onRefresh?: () => Promise<void>,
+): ReactElement<RefreshControlProps> {
   const dispatch = useAppDispatch();
   const { colors } = useTheme();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
   const refresh = async (): Promise<void> => {
     setIsRefreshing(true);
-    await dispatch(synchronize());
+    await Promise.all([dispatch(synchronize()), onRefresh?.()]);
     setIsRefreshing(false);
   };
 

@@ -7,7 +7,7 @@ import { buildDownloadRequest, fetchRecentPdfs } from '../../services/mediaReque
 import { selectWorkspace, selectWorkspaceId } from '../selectors/session';
 import type { AppThunk } from '../types';
 import { getFileReference, type MediaFile } from './mediaFile';
-import { replaceFile, selectMediaFiles, setMediaFiles, uploadRequested } from './mediaFileList';
+import { requeueFiles, selectMediaFiles, setMediaFiles, uploadRequested } from './mediaFileList';
 
 export const MAX_RECENT_FILE_COUNT = 100;
 
@@ -83,10 +83,10 @@ export function openMediaFile(file: MediaFile): AppThunk<Promise<LocalFile>> {
   };
 }
 
-export function retryUpload(file: MediaFile): AppThunk {
+export function retryUpload(mediaId: string): AppThunk {
   return (dispatch, getState) => {
-    const waitingFile: MediaFile = { ...file, uploadState: 'waiting', errorCode: null };
-    dispatch(setMediaFiles(replaceFile(selectMediaFiles(getState()), waitingFile)));
+    const files = selectMediaFiles(getState());
+    dispatch(setMediaFiles(requeueFiles(files, file => file.id === mediaId)));
     dispatch(uploadRequested());
   };
 }

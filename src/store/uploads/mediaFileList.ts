@@ -22,6 +22,14 @@ export function setMediaFiles(files: readonly MediaFile[]): Action {
   return localValueSet({ key: LOCAL_VALUE_KEY, value: files });
 }
 
-export function replaceFile(files: readonly MediaFile[], file: MediaFile): MediaFile[] {
-  return files.map(other => (other.id === file.id ? file : other));
+/** Returns `files` with the matching ones waiting again, unless they are already uploaded. */
+export function requeueFiles(
+  files: readonly MediaFile[],
+  matches: (file: MediaFile) => boolean,
+): MediaFile[] {
+  return files.map(file =>
+    matches(file) && file.uploadState !== 'uploaded'
+      ? { ...file, uploadState: 'waiting', errorCode: null }
+      : file,
+  );
 }

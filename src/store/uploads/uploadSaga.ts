@@ -7,7 +7,7 @@ import { computeBackoffMs } from '../sync/backoff';
 import { networkChanged, syncSucceeded } from '../sync/syncSlice';
 import type { RootState, StoreServices } from '../types';
 import { FILE_MISSING_CODE, getFileReference, type MediaFile } from './mediaFile';
-import { replaceFile, selectMediaFiles, setMediaFiles, uploadRequested } from './mediaFileList';
+import { requeueFiles, selectMediaFiles, setMediaFiles, uploadRequested } from './mediaFileList';
 
 type UploadOutcome = Pick<MediaFile, 'uploadState' | 'errorCode'>;
 
@@ -56,7 +56,9 @@ function* uploadFile(services: StoreServices, file: MediaFile): SagaGenerator<Up
   const abortController = new AbortController();
   try {
     const outcome = yield* call(attemptUpload, services, file, abortController.signal);
-    const files = replaceFile(yield* select(selectMediaFiles), { ...file, ...outcome });
+    const files = (yield* select(selectMediaFiles)).map(other =>
+      other.id === file.id ? { ...other, ...outcome } : other,
+    );
     // An uploaded cover leaves the list, and its content stays as this device's cached copy.
     const isListed = ({ kind, uploadState }: MediaFile): boolean =>
       kind !== 'cover' || uploadState !== 'uploaded';
@@ -72,8 +74,7 @@ function* requeueUnstoredFiles(): SagaGenerator<void> {
   const files = yield* select(selectMediaFiles);
   const isUnstored = (file: MediaFile): boolean => file.errorCode === STORAGE_NOT_CONFIGURED_CODE;
   if (files.some(isUnstored)) {
-    const requeue = (file: MediaFile): MediaFile => ({ ...file, uploadState: 'waiting' });
-    yield* put(setMediaFiles(files.map(file => (isUnstored(file) ? requeue(file) : file))));
+    yield* put(setMediaFiles(requeueFiles(files, isUnstored)));
   }
 }
 

@@ -74,9 +74,10 @@ describe('the upload queue', () => {
   it('sends a refused file again on request', async () => {
     const { api, device, school } = await startSyncedDevice();
     api.refuseRequests('POST /media', { status: 413, code: 'too_large' }, 1);
-    await addFile(device);
+    const id = await addFile(device);
+    await waitForFile(device, { uploadState: 'failed' });
 
-    device.dispatch(retryUpload(await waitForFile(device, { uploadState: 'failed' })));
+    device.dispatch(retryUpload(id));
     await waitForFile(device, { uploadState: 'uploaded' });
 
     expect(school.mediaFiles.size).toBe(1);

@@ -1,0 +1,42 @@
+import type { Route } from '@playwright/test';
+import { goOffline } from '../support/device';
+import { openRecentFiles, uploadPdf } from '../support/files';
+import { expect, test } from '../support/fixtures';
+import { takeScreenshots } from '../support/screenshots';
+
+test('recent files', async ({ teacher, librarian, openDevice }) => {
+  const longName = 'Lesson plans for English, Mathematics and Science, 11 to 15 January.pdf';
+  await uploadPdf(teacher, { kind: 'timetable', fileName: 'Timetable, Maya Hart.pdf' }, 31_000);
+  await uploadPdf(teacher, { kind: 'plan_export', fileName: longName }, 1_400_000);
+  await uploadPdf(librarian, { kind: 'label_sheet', fileName: 'New arrivals.pdf' }, 212_000);
+  await uploadPdf(teacher, { kind: 'label_sheet', fileName: '4B name labels.pdf' }, 86_000);
+  const page = await openDevice(teacher);
+  await openRecentFiles(page);
+  const file = page.getByRole('button', { name: /^Lesson plans for/ });
+  await expect(file).toBeVisible();
+  await takeScreenshots(page, 'files-list');
+
+  await page.setViewportSize({ width: 320, height: 640 });
+  await goOffline(page);
+  await takeScreenshots(page, 'files-offline-narrow');
+
+  await file.click();
+  await expect(page.getByRole('button', { name: 'Share', exact: true })).toBeVisible();
+  await takeScreenshots(page, 'files-actions-narrow');
+});
+
+test('recent files without content', async ({ teacher, openDevice }) => {
+  const page = await openDevice(teacher);
+  const listRequest = new Promise<Route>(resolve => void page.route('**/media?*', resolve));
+  await openRecentFiles(page);
+  await takeScreenshots(page, 'files-loading');
+
+  await (await listRequest).abort();
+  await expect(page.getByText("Your files didn't load")).toBeVisible();
+  await takeScreenshots(page, 'files-error');
+
+  await page.unroute('**/media?*');
+  await page.getByRole('button', { name: 'Retry' }).click();
+  await expect(page.getByText('No files yet')).toBeVisible();
+  await takeScreenshots(page, 'files-empty');
+});
