@@ -11,10 +11,11 @@ from classmark.books.lookup.schemas import LookupResults
 from classmark.books.lookup.service import look_up_isbns
 from classmark.books.models import Book
 from classmark.core.database import is_any_of
+from classmark.core.errors import UnavailableError
 from classmark.core.services import Services
 from classmark.sync.transaction import WriteTransaction, open_write_transaction
 
-BATCH_SIZE = 40
+BATCH_SIZE = 25
 SINGLE_LOOKUPS_PER_BATCH = 5
 
 
@@ -39,14 +40,27 @@ async def select_pending_isbns(services: Services) -> dict[UUID, list[str]]:
     return isbns_by_school
 
 
+async def try_lookup(services: Services, isbns: Sequence[str]) -> LookupResults:
+    try:
+        return await look_up_isbns(services, isbns, is_background=True)
+    except UnavailableError:
+        return {}
+
+
 async def resolve_isbns(services: Services, isbns: Sequence[str]) -> LookupResults:
-    """Returns a definite answer for at least one of `isbns`, so that every batch progresses."""
+    """Returns a definite answer for at least one of `isbns`, or raises.
+
+    A batch without an answer falls back to single requests, so that one record that fails the
+    service, or a batch that is too slow for it, cannot block the queue.
+    """
     if services.settings.isbn_lookup_url is None or not isbns:
         return dict.fromkeys(isbns)
-    results = await look_up_isbns(services, isbns, is_background=True)
-    if not results:
+    results = await try_lookup(services, isbns)
+    if not results and len(isbns) > 1:
         for isbn in isbns[:SINGLE_LOOKUPS_PER_BATCH]:
-            results |= await look_up_isbns(services, [isbn], is_background=True)
+            results |= await try_lookup(services, [isbn])
+    if not results:
+        raise UnavailableError(f"The lookup service answered for none of {len(isbns)} ISBNs")
     return results
 
 

@@ -47,8 +47,8 @@ class LookupStub:
     """Keyed by the ISBN-10 or ISBN-13 that the service knows."""
     responses: dict = field(default_factory=dict)
     """Fixed responses by path. They take precedence over `editions`."""
-    failing_isbns: set = field(default_factory=set)
-    """A request that names one of these fails as a whole, which Open Library reports as `{}`."""
+    failures: dict = field(default_factory=dict)
+    """Responses by ISBN. A request that names one of these fails as a whole."""
     paths: list = field(default_factory=list)
     user_agent: str = ""
 
@@ -62,8 +62,9 @@ class LookupStub:
         if url.path != "/api/books.json" or query["jscmd"] != ["data"]:
             return StubResponse(status=404)
         isbns = {key.removeprefix("ISBN:") for key in query["bibkeys"][0].split(",")}
-        found_isbns = set() if isbns & self.failing_isbns else isbns & self.editions.keys()
-        reply = {f"ISBN:{isbn}": self.editions[isbn] for isbn in found_isbns}
+        if failing_isbns := isbns & self.failures.keys():
+            return self.failures[failing_isbns.pop()]
+        reply = {f"ISBN:{isbn}": self.editions[isbn] for isbn in isbns & self.editions.keys()}
         return StubResponse(json.dumps(reply).encode())
 
 

@@ -117,9 +117,10 @@ def test_book_stays_pending_during_an_outage(admin, lookup, settings):
     assert read_lookup_fields(admin, book) == (ISBN, None, True)
 
 
-def test_record_that_fails_the_service_does_not_make_its_batch_a_miss(admin, lookup, settings):
+@pytest.mark.parametrize("failure", [StubResponse(b"{}"), StubResponse(status=500)])
+def test_record_that_fails_the_service_does_not_block_its_batch(admin, lookup, settings, failure):
     lookup.editions[ISBN] = build_edition()
-    lookup.failing_isbns = {OTHER_ISBN}
+    lookup.failures[OTHER_ISBN] = failure
     create_pending_book(admin, OTHER_ISBN)
     book = create_pending_book(admin)
 
