@@ -1,5 +1,6 @@
 import type { Route } from '../router';
 import { ACCOUNT_ROUTES } from './accounts';
+import { CATALOGUE_ROUTES } from './catalogue';
 import { COPY_ROUTES } from './copies';
 import { ISBN_ROUTES } from './isbn';
 import { MEDIA_ROUTES } from './media';
@@ -11,6 +12,7 @@ import { SYNC_ROUTES } from './sync';
 // The first match wins, so RECORD_ROUTES stays last: `/books/:id` would match `/books/export`.
 export const ROUTES: Route[] = [
   ...ACCOUNT_ROUTES,
+  ...CATALOGUE_ROUTES,
   ...COPY_ROUTES,
   ...ISBN_ROUTES,
   ...MEDIA_ROUTES,
