@@ -25,9 +25,7 @@ export async function requestBookImport(
   for (const [name, value] of Object.entries({ ...options, dryRun: isDryRun })) {
     [value ?? []].flat().forEach(part => body.append(name, String(part)));
   }
-  const response = await api.http.post<ImportReport>('/books/import', body, {
-    // axios would otherwise label the body as URL-encoded, which Android refuses to send.
-    headers: { 'Content-Type': 'multipart/form-data' },
+  const response = await api.http.postForm<ImportReport>('/books/import', body, {
     timeout: IMPORT_TIMEOUT_MS,
     signal,
     onUploadProgress: ({ progress = 0 }) => onUploadProgress(progress),
