@@ -2,7 +2,7 @@ import { millisecondsInDay } from 'date-fns/constants';
 import { times } from 'lodash';
 import { addMember, createSchool, signUpUser, type TestUser } from '../../dev/api/accounts';
 import { getTestUrl } from '../../dev/stack/testUrls';
-import { retryFailure } from '../../src/store/outbox/failureActions';
+import { retryFailures } from '../../src/store/outbox/failureActions';
 import {
   adjustBookCopies,
   createRecord,
@@ -149,7 +149,7 @@ describe('a wrong device clock', () => {
   it('applies a superseded edit that the user retries', async () => {
     await editTitleOnAThenB(millisecondsInDay);
 
-    selectFailures(deviceA.state).forEach(failure => deviceA.dispatch(retryFailure(failure)));
+    deviceA.dispatch(retryFailures(selectFailures(deviceA.state)));
     await reconnectDevices();
 
     expectBookOnBothDevices({ title: 'From A' });

@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useRecordActions } from '../../hooks/useRecordActions';
-import { failureDiscarded } from '../../store/outbox/outboxSlice';
+import { failuresDiscarded } from '../../store/outbox/outboxSlice';
 import { selectRecord } from '../../store/selectors/records';
 import { selectFailures } from '../../store/selectors/sync';
 import type { Book } from '../../types/records';
@@ -68,7 +68,7 @@ export function useBatchScan(): BatchScan {
     // The server already had this ISBN, so the scanned copy is still waiting on the sync screen.
     const duplicate = selectFailures(state).find(({ record }) => record.id === entry.bookId);
     if (entry.outcome === 'created' && duplicate) {
-      store.dispatch(failureDiscarded(duplicate.id));
+      store.dispatch(failuresDiscarded([duplicate.id]));
     } else if (book && book.copies > 1) {
       adjustBookCopies(book, -1);
     } else if (book && createdBookIds.current.has(book.id)) {

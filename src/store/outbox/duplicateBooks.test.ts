@@ -13,7 +13,7 @@ import {
   updateRecord,
 } from '../records/recordActions';
 import { selectFailures } from '../selectors/sync';
-import { retryFailure } from './failureActions';
+import { retryFailures } from './failureActions';
 
 const ISBN = '9781234567897';
 const OTHER_ISBN = '9781234567835';
@@ -117,7 +117,7 @@ describe('a new book whose ISBN the server already has', () => {
     await device.goOnline();
     school.deleteRecord('books', existingBook.id);
 
-    device.dispatch(retryFailure(selectFailures(device.state)[0]!));
+    device.dispatch(retryFailures(selectFailures(device.state)));
     await device.synchronize();
 
     expect(device.findRecord('books', duplicate.id)?.title).toBe('Holes');

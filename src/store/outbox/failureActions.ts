@@ -1,12 +1,17 @@
 import { enqueueChanges } from '../records/recordActions';
 import type { AppThunk } from '../types';
 import type { FailedMutation } from './mutation';
-import { failureDiscarded } from './outboxSlice';
+import { failuresDiscarded } from './outboxSlice';
 
-/** Queues the failed change as a new edit, which is later than the one that superseded it. */
-export function retryFailure({ id, resource, record, operation }: FailedMutation): AppThunk {
+/** Queues each failed change as a new edit, which is later than the one that superseded it. */
+export function retryFailures(failures: readonly FailedMutation[]): AppThunk {
   return dispatch => {
-    dispatch(enqueueChanges([{ resource, record, operation }]));
-    dispatch(failureDiscarded(id));
+    const changes = failures.map(({ resource, record, operation }) => ({
+      resource,
+      record,
+      operation,
+    }));
+    dispatch(enqueueChanges(changes));
+    dispatch(failuresDiscarded(failures.map(failure => failure.id)));
   };
 }

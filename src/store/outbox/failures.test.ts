@@ -8,8 +8,8 @@ import {
   updateRecord,
 } from '../records/recordActions';
 import { selectFailures, selectWaitingCount } from '../selectors/sync';
-import { retryFailure } from './failureActions';
-import { failureDiscarded } from './outboxSlice';
+import { retryFailures } from './failureActions';
+import { failuresDiscarded } from './outboxSlice';
 
 const book = buildBook();
 const FORBIDDEN = { status: 403, code: 'forbidden' };
@@ -55,7 +55,7 @@ describe('a rejected edit', () => {
   it('is sent again on retry', async () => {
     const { device, school, failure } = await startWithRejectedEdit();
 
-    device.dispatch(retryFailure(failure));
+    device.dispatch(retryFailures([failure]));
     await device.synchronize();
 
     expect(school.findRecord('books', book.id)?.notes).toBe('Torn');
@@ -65,7 +65,7 @@ describe('a rejected edit', () => {
   it('stays discarded after a restart', async () => {
     const { device, failure } = await startWithRejectedEdit();
 
-    device.dispatch(failureDiscarded(failure.id));
+    device.dispatch(failuresDiscarded([failure.id]));
     await device.restart();
 
     expect(selectFailures(device.state)).toEqual([]);

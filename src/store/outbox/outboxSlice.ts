@@ -25,7 +25,7 @@ const EMPTY_OUTBOX: OutboxState = {
 export const mutationsEnqueued = createAction<Mutation[]>('outbox/mutationsEnqueued');
 export const mutationsStamped = createAction<Record<string, number>>('outbox/mutationsStamped');
 export const mutationsSettled = createAction<MutationOutcome[]>('outbox/mutationsSettled');
-export const failureDiscarded = createAction<string>('outbox/failureDiscarded');
+export const failuresDiscarded = createAction<string[]>('outbox/failuresDiscarded');
 
 function enqueueMutations(state: OutboxState, added: Mutation[]): OutboxState {
   // A retried duplicate is a book of its own again.
@@ -59,8 +59,9 @@ export function outboxReducer(state: OutboxState = EMPTY_OUTBOX, action: Action)
   if (mutationsSettled.match(action)) {
     return settleMutations(state, action.payload);
   }
-  if (failureDiscarded.match(action)) {
-    return { ...state, failures: state.failures.filter(({ id }) => id !== action.payload) };
+  if (failuresDiscarded.match(action)) {
+    const discardedIds = new Set(action.payload);
+    return { ...state, failures: state.failures.filter(({ id }) => !discardedIds.has(id)) };
   }
   if (pagePulled.match(action) && !action.payload.page.hasMore) {
     const { revision } = action.payload.page;
