@@ -16,9 +16,21 @@ interface SchoolFieldProps extends Partial<FieldProps> {
   isRequired?: boolean;
 }
 
+interface ClassFieldProps extends SchoolFieldProps {
+  /** Returns the second line of a class's option. */
+  describeClass?(classId: string): string;
+}
+
 /** Chooses a class, or adds one by name. */
-export function ClassField({ isRequired = false, ...props }: SchoolFieldProps): ReactElement {
-  const options = useClassOptions();
+export function ClassField({
+  isRequired = false,
+  describeClass,
+  ...props
+}: ClassFieldProps): ReactElement {
+  const options = useClassOptions().map(option => ({
+    ...option,
+    description: describeClass?.(option.value),
+  }));
   const member = useAppSelector(selectCurrentMember);
   const { createRecord } = useRecordActions();
 
