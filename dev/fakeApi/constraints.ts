@@ -1,3 +1,4 @@
+import { isOverlapping } from '../../src/domain/timetable/slots';
 import { buildFieldError, HttpError } from './errors';
 import type { FakeSchool } from './FakeSchool';
 import type { RecordOf, Resource } from './types';
@@ -49,6 +50,15 @@ export const CONSTRAINTS: Constraints = {
     }
     if (tag.state === 'printed' && !tag.printedAt) {
       throw buildFieldError('printedAt', 'is required when state is printed');
+    }
+  },
+  slots(school, slot) {
+    const [conflict] = school.listRecords(
+      'slots',
+      other => other.id !== slot.id && other.day === slot.day && isOverlapping(other, slot),
+    );
+    if (conflict) {
+      throw new HttpError(409, 'slot_overlap', { conflict });
     }
   },
   entries(school, entry) {

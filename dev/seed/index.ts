@@ -5,6 +5,7 @@ import { seedSchool, signUpAdminIfNew } from './school';
 import { seedStudents } from './students';
 import { seedSubjects } from './subjects';
 import { seedTags } from './tags';
+import { seedTimetable } from './timetable';
 
 /** Creates Riverside Primary through the public API, unless its administrator already exists. */
 export async function seedSchoolOnce(apiUrl: string): Promise<void> {
@@ -19,4 +20,5 @@ export async function seedSchoolOnce(apiUrl: string): Promise<void> {
   const students = await seedStudents(staff, classes);
   const books = await seedBooks(staff, classes, subjects);
   await seedTags({ school, staff, classes, students, books });
+  await seedTimetable(staff, classes, subjects);
 }

@@ -7,6 +7,7 @@ import { MEDIA_ROUTES } from './media';
 import { PLAN_ROUTES } from './plans';
 import { RECORD_ROUTES } from './records';
 import { SCHOOL_ROUTES } from './schools';
+import { SLOT_ROUTES } from './slots';
 import { SYNC_ROUTES } from './sync';
 
 // The first match wins, so RECORD_ROUTES stays last: `/books/:id` would match `/books/export`.
@@ -18,6 +19,7 @@ export const ROUTES: Route[] = [
   ...MEDIA_ROUTES,
   ...PLAN_ROUTES,
   ...SCHOOL_ROUTES,
+  ...SLOT_ROUTES,
   ...SYNC_ROUTES,
   ...RECORD_ROUTES,
 ];
