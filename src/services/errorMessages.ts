@@ -28,6 +28,10 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   invalid_state_change: 'Its status was changed on another device.',
   teacher_clash: 'That teacher already has a lesson in this period.',
   class_clash: 'That class already has a lesson in this period.',
+  slot_overlap: 'Those times overlap another period or break.',
+  slot_is_break: 'That period has become a break.',
+  too_many_slots: 'A day holds at most 14 periods and breaks.',
+  entries_exist: 'That period still has lessons.',
 
   storage_not_configured: "Your school's Classmark isn't set up to store files.",
   storage_unavailable: "Files can't be stored just now.",

@@ -37,6 +37,6 @@ describe('describeClash', () => {
     ['teacher', 'Maya Hart already teaches Maths with 4B on Monday at 08:00.'],
     ['class', '4B already has Maths with Maya Hart on Monday at 08:00.'],
   ] as const)('names the entry of a %s clash', (kind, expected) => {
-    expect(describeClash({ kind, lesson })).toBe(expected);
+    expect(describeClash(kind, lesson)).toBe(expected);
   });
 });

@@ -1,5 +1,5 @@
-import { formatWeekDay } from '../calendar';
-import type { EntryFields, Lesson } from './types';
+import type { EntryDraft, Lesson } from './types';
+import { formatLessonTitle, formatSlotStart } from './wording';
 
 export interface Clash {
   kind: 'teacher' | 'class';
@@ -7,7 +7,7 @@ export interface Clash {
 }
 
 /** An entry being edited. `id` is set if it is already stored, so that it never clashes with itself. */
-type Candidate = Partial<EntryFields> & { id?: string };
+type Candidate = Partial<EntryDraft> & { id?: string };
 
 function listConcurrentLessons(lessons: readonly Lesson[], candidate: Candidate): Lesson[] {
   return lessons.filter(
@@ -44,10 +44,9 @@ export function findLessonInSameRoom(
     : undefined;
 }
 
-export function describeClash({ kind, lesson }: Clash): string {
+export function describeClash(kind: Clash['kind'], lesson: Omit<Lesson, 'entry'>): string {
   const { teacherName, subjectName, className, slot } = lesson;
-  const time = `on ${formatWeekDay(slot.day, 'long')} at ${slot.start}`;
   return kind === 'teacher'
-    ? `${teacherName} already teaches ${subjectName} with ${className} ${time}.`
-    : `${className} already has ${subjectName} with ${teacherName} ${time}.`;
+    ? `${teacherName} already teaches ${formatLessonTitle(lesson)} on ${formatSlotStart(slot)}.`
+    : `${className} already has ${subjectName} with ${teacherName} on ${formatSlotStart(slot)}.`;
 }

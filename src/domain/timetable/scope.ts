@@ -15,3 +15,11 @@ export function filterLessons(lessons: readonly Lesson[], scope: TimetableScope)
 export function getCounterpartName(lesson: Lesson, scope: TimetableScope): string {
   return scope.kind === 'teacher' ? lesson.className : lesson.teacherName;
 }
+
+/** The values that a new entry takes from the view in which it is added. */
+export function getScopeFields(scope: TimetableScope): { classId?: string; teacherId?: string } {
+  return {
+    classId: scope.kind === 'class' ? scope.classId : undefined,
+    teacherId: scope.kind === 'teacher' ? scope.teacherId : undefined,
+  };
+}

@@ -1,6 +1,7 @@
 import countBy from 'lodash/countBy';
 import maxBy from 'lodash/maxBy';
 import sortBy from 'lodash/sortBy';
+import takeRightWhile from 'lodash/takeRightWhile';
 import type { TimeSlot } from '../../types/records';
 import { formatMinutes, parseMinutes } from './minutes';
 import { getDurationMin } from './slots';
@@ -78,4 +79,10 @@ export function inferDaySettings(
       .filter(slot => slot.kind === 'break')
       .map(slot => ({ start: slot.start, durationMin: getDurationMin(slot) })),
   };
+}
+
+/** Suggests the middle of the periods after the last break. */
+export function suggestBreakStart(slots: readonly GeneratedSlot[]): string | undefined {
+  const periods = takeRightWhile(slots, slot => slot.kind === 'period');
+  return periods[Math.floor(periods.length / 2)]?.start;
 }

@@ -9,6 +9,9 @@ export interface TimeRange {
 
 export type EntryFields = RecordValues<'entries'>;
 
+/** An entry in a form, where a choice can still be missing. */
+export type EntryDraft = { [Field in keyof EntryFields]: EntryFields[Field] | null };
+
 /** An entry with its references resolved for display. */
 export interface Lesson {
   entry: TimetableEntry;
