@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { useContentPadding } from '../../hooks/useContentPadding';
@@ -7,6 +7,7 @@ import { useRefreshControl } from '../../hooks/useRefreshControl';
 
 interface ContentListProps<T> extends FlashListProps<T> {
   hasFloatingButton?: boolean;
+  ref?: Ref<FlashListRef<T>>;
 }
 
 function Separator(): ReactElement {
