@@ -1,15 +1,11 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import sum from 'lodash/sum';
-import {
-  compareNames,
-  matchesSearchTerms,
-  normalizeSearchText,
-  splitSearchTerms,
-} from '../../domain/text';
+import { buildBookEntry, searchBooks, type BookEntry } from '../../domain/books/search';
+import type { BookSortOrder } from '../../domain/books/sortKeys';
 import type { Book } from '../../types/records';
-import { findRecord } from '../records/table';
 import type { RootState } from '../types';
-import { createShardedSelector, selectTable } from './records';
+import { createSortedSelector } from './createSortedSelector';
+import { createShardedSelector } from './records';
 
 export const selectBookCount = createShardedSelector('books', books => books.length, sum);
 
@@ -20,10 +16,10 @@ export const selectTaggedBookIds = createShardedSelector(
   (parts): ReadonlySet<string> => new Set(parts.flat()),
 );
 
-export const selectTaggedBookCount = createSelector(
-  [(state: RootState) => selectTable(state, 'books'), selectTaggedBookIds],
-  (books, taggedIds) => [...taggedIds].filter(id => findRecord(books, id)).length,
-);
+/** Deleting a book archives its printed tags, so every tagged id names a book that exists. */
+export function selectTaggedBookCount(state: RootState): number {
+  return selectTaggedBookIds(state).size;
+}
 
 const selectIsbnIndexes = createShardedSelector(
   'books',
@@ -37,23 +33,22 @@ export function selectBookByIsbn(state: RootState, isbn: string): Book | undefin
     ?.get(isbn);
 }
 
-const selectSearchEntries = createShardedSelector(
-  'books',
-  books =>
-    books.map(book => ({
-      book,
-      searchKey: normalizeSearchText(`${book.title} ${book.author ?? ''} ${book.isbn ?? ''}`),
-    })),
-  parts => parts.flat(),
-);
+const SORTED_SELECTORS: Record<BookSortOrder, (state: RootState) => readonly BookEntry[]> = {
+  title: createSortedSelector('books', book => buildBookEntry(book, 'title')),
+  author: createSortedSelector('books', book => buildBookEntry(book, 'author')),
+  newest: createSortedSelector('books', book => buildBookEntry(book, 'newest')),
+};
+
+export function selectSortedBookEntries(
+  state: RootState,
+  order: BookSortOrder,
+): readonly BookEntry[] {
+  return SORTED_SELECTORS[order](state);
+}
 
 export const selectBooksMatching = createSelector(
-  [selectSearchEntries, (_state: RootState, query: string) => query],
-  (entries, query) => {
-    const terms = splitSearchTerms(query);
-    return entries
-      .filter(({ searchKey }) => matchesSearchTerms(searchKey, terms))
-      .map(({ book }) => book)
-      .sort((first, second) => compareNames(first.title, second.title));
-  },
+  [SORTED_SELECTORS.title, (_state: RootState, query: string) => query],
+  (entries, query) => searchBooks(entries, query).map(({ book }) => book),
+  // The default would keep the result of every query typed until the next edit.
+  { memoize: lruMemoize, argsMemoize: lruMemoize },
 );
