@@ -21,7 +21,8 @@ export type RootStackParamList = {
   SyncStatus: undefined;
 
   Library: { isSearchFocused?: boolean; isTagged?: boolean } | undefined;
-  BookDetail: { bookId: string };
+  /** With `copiesToAdd` it offers to add that many copies, for an ISBN that was entered again. */
+  BookDetail: { bookId: string; copiesToAdd?: number };
   /** Without `bookId` it adds a book; a given `isbn` is filled in and looked up. */
   BookEditor: { bookId?: string; isbn?: string } | undefined;
   ImportBooks: undefined;

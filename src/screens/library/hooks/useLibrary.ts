@@ -1,0 +1,98 @@
+import { useDeferredValue, useEffect, useMemo, useState } from 'react';
+import { z } from 'zod';
+import { EMPTY_BOOK_FILTERS, OWN_CLASSES, type BookFilters } from '../../../domain/books/filters';
+import { BOOK_GROUP_FIELDS } from '../../../domain/books/grouping';
+import { BOOK_SORT_ORDERS } from '../../../domain/books/sortKeys';
+import { useAppSelector } from '../../../hooks/useAppStore';
+import { useLocalValue } from '../../../hooks/useLocalValue';
+import {
+  selectLibraryResults,
+  selectMissingTitleCount,
+  selectOwnClassIds,
+  type LibraryCriteria,
+  type LibraryResults,
+} from '../../../store/selectors/library';
+import { selectCurrentMember } from '../../../store/selectors/session';
+
+const arrangementSchema = z.object({
+  sortOrder: z.enum(BOOK_SORT_ORDERS),
+  groupField: z.enum(BOOK_GROUP_FIELDS).nullable(),
+});
+
+export type Arrangement = z.infer<typeof arrangementSchema>;
+
+const DEFAULT_ARRANGEMENT: Arrangement = { sortOrder: 'title', groupField: null };
+
+export interface LibraryState {
+  /** The text in the search field, which `criteria.query` follows once the list has rendered. */
+  query: string;
+  criteria: LibraryCriteria;
+  results: LibraryResults;
+  missingTitleCount: number;
+  setQuery(query: string): void;
+  changeFilters(changes: Partial<BookFilters>): void;
+  clearFilters(): void;
+  setArrangement(arrangement: Arrangement): void;
+  setIsMissingTitleOnly(isMissingTitleOnly: boolean): void;
+}
+
+/** `isTagged` comes from a school-wide count, so it opens the list on the whole school. */
+export function useLibrary(isTagged: boolean | undefined): LibraryState {
+  const startsOnOwnClasses = useAppSelector(
+    state => selectCurrentMember(state).role === 'teacher' && selectOwnClassIds(state).size > 0,
+  );
+  const missingTitleCount = useAppSelector(selectMissingTitleCount);
+  const [query, setQuery] = useState('');
+  const [filters, setFilters] = useState<BookFilters>({
+    ...EMPTY_BOOK_FILTERS,
+    classId: startsOnOwnClasses && isTagged === undefined ? OWN_CLASSES : null,
+    isTagged: isTagged ?? null,
+  });
+  const [isMissingTitleOnly, setIsMissingTitleOnly] = useState(false);
+  const [arrangement = DEFAULT_ARRANGEMENT, setArrangement] = useLocalValue(
+    'libraryArrangement',
+    arrangementSchema,
+  );
+
+  useEffect(() => {
+    if (isTagged !== undefined) {
+      setFilters({ ...EMPTY_BOOK_FILTERS, isTagged });
+    }
+  }, [isTagged]);
+  if (isMissingTitleOnly && missingTitleCount === 0) {
+    setIsMissingTitleOnly(false);
+  }
+
+  const deferredQuery = useDeferredValue(query);
+  const criteria = useMemo(
+    () => ({
+      ...arrangement,
+      query: deferredQuery,
+      filters: isMissingTitleOnly ? EMPTY_BOOK_FILTERS : filters,
+      isMissingTitleOnly,
+    }),
+    [arrangement, deferredQuery, filters, isMissingTitleOnly],
+  );
+  const results = useAppSelector(state => selectLibraryResults(state, criteria));
+
+  const changeFilters = (changes: Partial<BookFilters>): void => {
+    setFilters({ ...criteria.filters, ...changes });
+    setIsMissingTitleOnly(false);
+  };
+  const clearFilters = (): void => {
+    setQuery('');
+    changeFilters(EMPTY_BOOK_FILTERS);
+  };
+
+  return {
+    query,
+    criteria,
+    results,
+    missingTitleCount,
+    setQuery,
+    changeFilters,
+    clearFilters,
+    setArrangement,
+    setIsMissingTitleOnly,
+  };
+}
