@@ -1,5 +1,6 @@
 import { createAction, type Action } from '@reduxjs/toolkit';
 import omit from 'lodash/omit';
+import type { FeedPage } from '../../services/syncRequests';
 import { accountChanged } from '../session/sessionSlice';
 import { cursorExpired, pagePulled } from '../sync/syncSlice';
 import { replaceBookReferences } from './duplicateBooks';
@@ -38,6 +39,18 @@ function enqueueMutations(state: OutboxState, added: Mutation[]): OutboxState {
   return { ...state, mutations: [...state.mutations, ...mutations], replacedBookIds };
 }
 
+function applyCompletePull(state: OutboxState, { revision, serverTime }: FeedPage): OutboxState {
+  const remaining = state.mutations.filter(
+    ({ acknowledgedRevision = Infinity }) => acknowledgedRevision > revision,
+  );
+  return {
+    ...state,
+    mutations: remaining.length === state.mutations.length ? state.mutations : remaining,
+    // The server clamps a future time. Unclamped here, it would date every later edit too.
+    latestSentAt: Math.min(state.latestSentAt, Date.parse(serverTime)),
+  };
+}
+
 // Written without createSlice, because a bulk edit can queue thousands of whole records.
 export function outboxReducer(state: OutboxState = EMPTY_OUTBOX, action: Action): OutboxState {
   if (accountChanged.match(action)) {
@@ -64,11 +77,7 @@ export function outboxReducer(state: OutboxState = EMPTY_OUTBOX, action: Action)
     return { ...state, failures: state.failures.filter(({ id }) => !discardedIds.has(id)) };
   }
   if (pagePulled.match(action) && !action.payload.page.hasMore) {
-    const { revision } = action.payload.page;
-    const mutations = state.mutations.filter(
-      ({ acknowledgedRevision = Infinity }) => acknowledgedRevision > revision,
-    );
-    return mutations.length === state.mutations.length ? state : { ...state, mutations };
+    return applyCompletePull(state, action.payload.page);
   }
   if (cursorExpired.match(action)) {
     // A restored backup may lack acknowledged edits. Sending one again is harmless.

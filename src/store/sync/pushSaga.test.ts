@@ -174,6 +174,18 @@ describe('the time of an edit', () => {
     expect(listSentTimesMs(api)[0]).toBeLessThanOrEqual(Date.now());
   });
 
+  it('is not in the future after one edit was sent with a stale offset', async () => {
+    const { api, device } = await startSyncedDevice();
+    shiftClock(millisecondsInDay);
+    device.dispatch(createRecord('books', { title: 'Holes' }));
+    await device.synchronize();
+
+    device.dispatch(createRecord('books', { title: 'Wonder' }));
+    await device.synchronize();
+
+    expect(listSentTimesMs(api)[1]).toBeLessThan(new Date().getTime() + millisecondsInMinute);
+  });
+
   it('stays after an earlier edit when the clock changes across a restart', async () => {
     const { api, device, school } = await startOfflineDevice();
     device.dispatch(updateRecord('books', book, { notes: 'First' }));
