@@ -1,9 +1,11 @@
 import { sortBy } from 'lodash';
+import { PULLED_RESOURCES } from '../../../src/store/records/table';
+import type { PulledResourceName } from '../../../src/types/records';
 import { HttpError } from '../errors';
 import type { MemberContext } from '../FakeDatabase';
 import { isVisible } from '../permissions';
 import type { Route, RouteRequest } from '../router';
-import { type RecordOf, type Schemas, SYNCED_RESOURCES, type SyncedResource } from '../types';
+import type { RecordOf, Schemas } from '../types';
 
 const DEFAULT_PAGE_SIZE = 1000;
 
@@ -21,7 +23,7 @@ function parseCursor(context: MemberContext, cursor: string): number {
 
 function findPageEnd({ school }: MemberContext, after: number, limit: number): number {
   const revisions = [
-    ...SYNCED_RESOURCES.flatMap(resource => school.listRecords(resource)),
+    ...PULLED_RESOURCES.flatMap(resource => school.listRecords(resource)),
     ...school.listTombstones(),
   ]
     .map(({ revision }) => revision)
@@ -42,14 +44,14 @@ function pullChanges(request: RouteRequest): Schemas['FeedPage'] {
   const isInPage = ({ revision }: { revision: number }): boolean =>
     revision > after && revision <= until;
 
-  function listChanges<R extends SyncedResource>(resource: R): RecordOf<R>[] {
+  function listChanges<R extends PulledResourceName>(resource: R): RecordOf<R>[] {
     return school.listRecords(
       resource,
       item => isInPage(item) && isVisible(member, resource, item),
     );
   }
 
-  function listDeletedIds(resource: SyncedResource): string[] {
+  function listDeletedIds(resource: PulledResourceName): string[] {
     const tombstones = school.listTombstones().filter(item => item.resource === resource);
     // An entry that moves to another teacher arrives as a deletion.
     const hiddenEntries =
@@ -75,7 +77,7 @@ function pullChanges(request: RouteRequest): Schemas['FeedPage'] {
       slots: listChanges('slots'),
       entries: listChanges('entries'),
     },
-    deletedIds: Object.fromEntries(SYNCED_RESOURCES.map(name => [name, listDeletedIds(name)])),
+    deletedIds: Object.fromEntries(PULLED_RESOURCES.map(name => [name, listDeletedIds(name)])),
     cursor: buildCursor(context, until),
     revision: until,
     latestRevision: school.revision,
