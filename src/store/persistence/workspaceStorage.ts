@@ -2,6 +2,7 @@
 
 import keyBy from 'lodash/keyBy';
 import sortBy from 'lodash/sortBy';
+import takeWhile from 'lodash/takeWhile';
 import type { KeyValueStorage } from '../../platform/KeyValueStorage';
 import type { LocalValues } from '../localValuesSlice';
 import type { FailedMutation, Mutation } from '../outbox/mutation';
@@ -44,7 +45,10 @@ function saveMutations(
   next: readonly Mutation[],
 ): void {
   if (previous !== next) {
-    writeChangedEntries(storage, prefix, keyBy(previous, 'id'), keyBy(next, 'id'));
+    // An edit only appends, so skipping the shared start keeps it quick in a long outbox.
+    const sharedCount = takeWhile(next, (mutation, index) => mutation === previous[index]).length;
+    const previousEntries = keyBy(previous.slice(sharedCount), 'id');
+    writeChangedEntries(storage, prefix, previousEntries, keyBy(next.slice(sharedCount), 'id'));
   }
 }
 
