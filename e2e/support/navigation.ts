@@ -1,0 +1,10 @@
+import type { Page } from '@playwright/test';
+
+export async function openMenuItem(page: Page, label: string): Promise<void> {
+  await page.getByRole('button', { name: 'Open menu' }).click();
+  await page.getByRole('link', { name: label, exact: true }).click();
+}
+
+export async function pressButton(page: Page, name: string | RegExp): Promise<void> {
+  await page.getByRole('button', { name, exact: true }).click();
+}
