@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { ErrorBoundary } from './components/layout/ErrorBoundary';
 import { StoreProvider } from './components/layout/StoreProvider';
 import { ThemeProvider } from './components/layout/ThemeProvider';
 import { ConfirmProvider } from './components/overlays/ConfirmProvider';
@@ -23,9 +24,11 @@ export function App({ platform, apiUrl }: AppProps): ReactElement {
           <PlatformContext value={platform}>
             <StoreProvider apiUrl={apiUrl}>
               <ThemeProvider>
-                <ConfirmProvider>
-                  <RootNavigator />
-                </ConfirmProvider>
+                <ErrorBoundary crashReporter={platform.crashReporter}>
+                  <ConfirmProvider>
+                    <RootNavigator />
+                  </ConfirmProvider>
+                </ErrorBoundary>
                 <ToastHost />
               </ThemeProvider>
             </StoreProvider>

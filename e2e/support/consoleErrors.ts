@@ -14,7 +14,7 @@ const EXPECTED_ERROR_PATTERNS = [
 /** Appends the context's console errors and uncaught exceptions to `errors`. */
 export function collectConsoleErrors(context: BrowserContext, errors: string[]): void {
   context.on('weberror', webError => {
-    errors.push(webError.error().stack ?? webError.error().message);
+    errors.push(webError.error().stack || webError.error().message);
   });
   context.on('console', message => {
     const text = message.text();

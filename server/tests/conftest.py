@@ -6,6 +6,7 @@ import psycopg
 import pytest
 from alembic import command
 from alembic.config import Config
+from dotenv import dotenv_values
 from fastapi.testclient import TestClient
 from redis import Redis
 from sqlalchemy import make_url
@@ -18,11 +19,14 @@ pytest_plugins = ["tests.support.media"]
 
 TEST_REDIS_DATABASE = 15
 
+# The same file configures `npm run dev`. Only the two storage addresses are taken from it.
+ENVIRONMENT = {**dotenv_values("../.env"), **os.environ}
+
 
 @pytest.fixture(scope="session")
 def database_url():
     """Creates a migrated database on the server that DATABASE_URL names."""
-    server_url = make_url(os.environ.get("DATABASE_URL", "postgresql:///postgres"))
+    server_url = make_url(ENVIRONMENT.get("DATABASE_URL", "postgresql:///postgres"))
     name = f"classmark_test_{uuid4().hex}"
     admin_url = server_url.set(database="postgres").render_as_string(hide_password=False)
     url = server_url.set(database=name).render_as_string(hide_password=False)
@@ -39,7 +43,7 @@ def database_url():
 
 @pytest.fixture(scope="session")
 def redis_url():
-    server_url = urlsplit(os.environ.get("REDIS_URL", "redis://127.0.0.1:6379"))
+    server_url = urlsplit(ENVIRONMENT.get("REDIS_URL", "redis://127.0.0.1:6379"))
     url = server_url._replace(path=f"/{TEST_REDIS_DATABASE}").geturl()
     with Redis.from_url(url) as redis:
         redis.flushdb()

@@ -42,7 +42,7 @@ export function SideMenu({
   children,
 }: SideMenuProps): ReactElement {
   const styles = useStyles();
-  const width = Math.min(useWindowDimensions().width * WIDTH_RATIO, MAX_WIDTH);
+  const width = Math.min(Math.round(useWindowDimensions().width * WIDTH_RATIO), MAX_WIDTH);
   const [isOpen, setIsOpen] = useState(false);
   /** From 0, closed, to 1, open. */
   const progress = useSharedValue(0);

@@ -1,10 +1,8 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { Provider } from 'react-redux';
 import { ApiContext, usePlatform } from '../../hooks/useServices';
-import { createThemedStyles } from '../../hooks/useTheme';
 import { startStore, type RunningStore } from '../../store/startStore';
-import { ErrorState } from '../states/ErrorState';
+import { FailureScreen } from './FailureScreen';
 
 interface StoreProviderProps {
   apiUrl: string;
@@ -13,7 +11,6 @@ interface StoreProviderProps {
 
 /** Opens the device's storage behind the splash screen, then provides the store and the API. */
 export function StoreProvider({ apiUrl, children }: StoreProviderProps): ReactElement | null {
-  const styles = useStyles();
   const platform = usePlatform();
   const [attemptCount, setAttemptCount] = useState(0);
   const [result, setResult] = useState<RunningStore | 'failed' | null>(null);
@@ -35,13 +32,11 @@ export function StoreProvider({ apiUrl, children }: StoreProviderProps): ReactEl
 
   if (result === 'failed') {
     return (
-      <View style={styles.failure}>
-        <ErrorState
-          title="Classmark couldn't open your data"
-          message="Nothing has been lost. Unlock your phone, then try again."
-          onRetry={() => setAttemptCount(attemptCount + 1)}
-        />
-      </View>
+      <FailureScreen
+        title="Classmark couldn't open your data"
+        message="Nothing has been lost. Unlock your phone, then try again."
+        onRetry={() => setAttemptCount(attemptCount + 1)}
+      />
     );
   }
   return (
@@ -52,7 +47,3 @@ export function StoreProvider({ apiUrl, children }: StoreProviderProps): ReactEl
     )
   );
 }
-
-const useStyles = createThemedStyles(({ colors }) => ({
-  failure: { flex: 1, backgroundColor: colors.background },
-}));

@@ -6,7 +6,7 @@ import { AppText } from '../../../components/common/AppText';
 import { IconButton } from '../../../components/common/IconButton';
 import { SegmentedControl } from '../../../components/common/SegmentedControl';
 import { TorchButton } from '../../../components/scanner/TorchButton';
-import { darkTheme, sizes, spacing } from '../../../constants/theme';
+import { lightTheme, sizes, spacing } from '../../../constants/theme';
 import type { ScannerCamera } from '../../../hooks/useScannerCamera';
 import type { ScanMode } from '../useScanner';
 
@@ -31,8 +31,10 @@ export function ScannerHeader({
   onToggleTyping,
 }: ScannerHeaderProps): ReactElement {
   const navigation = useNavigation();
+  const { top } = useSafeAreaInsets();
+  const isOverPicture = camera.status === 'granted' && !isTyping;
   return (
-    <View style={[styles.header, { paddingTop: useSafeAreaInsets().top }]}>
+    <View style={[styles.header, isOverPicture && styles.shade, { paddingTop: top }]}>
       <View style={styles.bar}>
         <IconButton icon="close" label="Close scanner" onPress={() => navigation.goBack()} />
         <AppText variant="section" role="heading" style={styles.title}>
@@ -60,7 +62,8 @@ export function ScannerHeader({
 }
 
 const styles = StyleSheet.create({
-  header: { paddingBottom: spacing.md, backgroundColor: darkTheme.colors.backdrop },
+  header: { paddingBottom: spacing.md },
+  shade: { backgroundColor: lightTheme.colors.backdrop },
   bar: {
     minHeight: sizes.header,
     flexDirection: 'row',
