@@ -8,6 +8,7 @@ import { signIn } from '../../store/session/sessionActions';
 import type { ScreenProps } from '../../types/navigation';
 import { AuthForm } from './AuthForm';
 import { AuthLayout } from './AuthLayout';
+import { BookshelfIllustration } from './BookshelfIllustration';
 import { EmailField, PasswordField } from './CredentialFields';
 import { useRequestSubmit } from './useRequestSubmit';
 
@@ -18,14 +19,15 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
     resolver: zodResolver(signInSchema),
     defaultValues: { email: expiredAccount?.email ?? '', password: '' },
   });
-  const submission = useRequestSubmit(form, values => dispatch(signIn(values)), {
-    invalid_credentials: 'password',
-  });
+  const submission = useRequestSubmit(form, ['email', 'password'], values =>
+    dispatch(signIn(values)),
+  );
 
   return (
     <AuthLayout
       title="Welcome back"
       subtitle="Your books, plans and timetable in one place."
+      illustration={<BookshelfIllustration />}
       link={{
         prompt: 'New here?',
         label: 'Create an account',
@@ -33,7 +35,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
       }}
     >
       {expiredAccount && (
-        <Notice message="Your session has expired. Sign in again to send any waiting changes." />
+        <Notice message="Your session has expired. Sign in again to carry on where you left off." />
       )}
       <AuthForm submitLabel="Sign in" {...submission}>
         <EmailField

@@ -1,0 +1,78 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import { DateField } from '../../components/forms/DateTimeFields';
+import { FormTextField } from '../../components/forms/TextField';
+import { WeekDaysField } from '../../components/forms/WeekDaysField';
+import { newSchoolSchema } from '../../domain/accountSchemas';
+import { getWeekStart, toCalendarDate } from '../../domain/calendar';
+import { useAppDispatch } from '../../hooks/useAppStore';
+import { hasErrorCode } from '../../services/ApiError';
+import { createSchool } from '../../store/session/sessionActions';
+import { AuthForm } from './AuthForm';
+import { useRequestSubmit } from './useRequestSubmit';
+
+const DEFAULT_WEEK_DAYS = [1, 2, 3, 4, 5];
+
+export function CreateSchoolForm(): ReactElement {
+  const dispatch = useAppDispatch();
+  const form = useForm({
+    resolver: zodResolver(newSchoolSchema),
+    defaultValues: {
+      name: '',
+      termStart: getWeekStart(toCalendarDate(new Date())),
+      weekDays: DEFAULT_WEEK_DAYS,
+    },
+  });
+  const submission = useRequestSubmit(form, ['name', 'termStart', 'weekDays'], async values => {
+    const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
+    try {
+      await dispatch(createSchool({ ...values, timeZone }));
+    } catch (error) {
+      if (!hasErrorCode(error, 'validation_failed') || !error.response.fieldErrors?.timeZone) {
+        throw error;
+      }
+      // Some devices report an offset such as "GMT+05:30", so the server's default has to do.
+      await dispatch(createSchool(values));
+    }
+  });
+
+  return (
+    <AuthForm submitLabel="Create school" {...submission}>
+      <FormTextField
+        control={form.control}
+        name="name"
+        label="School name"
+        icon="school-outline"
+        hint="It is printed on your tags."
+        autoComplete="organization"
+        autoCapitalize="words"
+        returnKeyType="done"
+      />
+      <Controller
+        control={form.control}
+        name="termStart"
+        render={({ field, fieldState }) => (
+          <DateField
+            label="Term start"
+            value={field.value}
+            onChange={field.onChange}
+            error={fieldState.error?.message}
+          />
+        )}
+      />
+      <Controller
+        control={form.control}
+        name="weekDays"
+        render={({ field, fieldState }) => (
+          <WeekDaysField
+            label="School days"
+            value={field.value}
+            onChange={field.onChange}
+            error={fieldState.error?.message}
+          />
+        )}
+      />
+    </AuthForm>
+  );
+}
