@@ -1,10 +1,76 @@
 import type { ReactElement } from 'react';
+import { AppText } from '../../components/common/AppText';
+import { Button } from '../../components/common/Button';
+import { IconTile } from '../../components/common/IconTile';
+import { ListRow } from '../../components/common/ListRow';
+import { RowGroup } from '../../components/common/RowGroup';
+import { SectionHeader } from '../../components/common/SectionHeader';
+import { SegmentedControl } from '../../components/common/SegmentedControl';
 import { Screen } from '../../components/layout/Screen';
+import { ScrollContent } from '../../components/layout/ScrollContent';
+import { accents } from '../../constants/theme';
+import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
+import { usePlatform } from '../../hooks/useServices';
+import { useSignOut } from '../../hooks/useSignOut';
+import { useSyncSummary } from '../../hooks/useSyncSummary';
+import { themeModeChosen, type ThemeMode } from '../../store/preferencesSlice';
+import { selectIsAdmin } from '../../store/selectors/session';
+import type { ScreenProps } from '../../types/navigation';
+import { ProfileCard } from './ProfileCard';
 
-export function SettingsScreen(): ReactElement {
+const THEME_OPTIONS: { value: ThemeMode; label: string }[] = [
+  { value: 'light', label: 'Light' },
+  { value: 'dark', label: 'Dark' },
+  { value: 'system', label: 'System' },
+];
+
+export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
+  const dispatch = useAppDispatch();
+  const { appVersion } = usePlatform();
+  const isAdmin = useAppSelector(selectIsAdmin);
+  const themeMode = useAppSelector(state => state.preferences.themeMode);
+  const syncSummary = useSyncSummary();
+  const { confirmSignOut, isSigningOut } = useSignOut({ shouldAlwaysConfirm: true });
+
   return (
     <Screen title="Settings" isTopLevel>
-      {null}
+      <ScrollContent>
+        <ProfileCard />
+        <SectionHeader title="Appearance" />
+        <SegmentedControl
+          label="Appearance"
+          options={THEME_OPTIONS}
+          value={themeMode}
+          onChange={mode => dispatch(themeModeChosen(mode))}
+        />
+        <SectionHeader title="Your school" />
+        <RowGroup>
+          {isAdmin && (
+            <ListRow
+              title="Invite codes"
+              subtitle="Add teachers and librarians"
+              leading={<IconTile icon="person-add" accent={accents.warning} />}
+              onPress={() => navigation.navigate('Invites')}
+            />
+          )}
+          <ListRow
+            title="Sync"
+            subtitle={syncSummary.message}
+            leading={<IconTile icon="cloud" accent={accents.info} />}
+            onPress={() => navigation.navigate('SyncStatus')}
+          />
+        </RowGroup>
+        <Button
+          variant="secondary"
+          icon="log-out-outline"
+          label="Sign out"
+          isLoading={isSigningOut}
+          onPress={confirmSignOut}
+        />
+        <AppText variant="caption" color="textMuted" isCentered>
+          {`Classmark ${appVersion}`}
+        </AppText>
+      </ScrollContent>
     </Screen>
   );
 }
