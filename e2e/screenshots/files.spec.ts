@@ -1,6 +1,7 @@
 import type { Route } from '@playwright/test';
+import { KNOWN_BOOKS } from '../../dev/services/isbnLookup/knownBooks';
 import { goOffline } from '../support/device';
-import { openRecentFiles, uploadPdf } from '../support/files';
+import { chooseCover, openMenuItem, uploadPdf } from '../support/files';
 import { expect, test } from '../support/fixtures';
 import { takeScreenshots } from '../support/screenshots';
 
@@ -11,7 +12,7 @@ test('recent files', async ({ teacher, librarian, openDevice }) => {
   await uploadPdf(librarian, { kind: 'label_sheet', fileName: 'New arrivals.pdf' }, 212_000);
   await uploadPdf(teacher, { kind: 'label_sheet', fileName: '4B name labels.pdf' }, 86_000);
   const page = await openDevice(teacher);
-  await openRecentFiles(page);
+  await openMenuItem(page, 'Recent files');
   const file = page.getByRole('button', { name: /^Lesson plans for/ });
   await expect(file).toBeVisible();
   await takeScreenshots(page, 'files-list');
@@ -28,7 +29,7 @@ test('recent files', async ({ teacher, librarian, openDevice }) => {
 test('recent files without content', async ({ teacher, openDevice }) => {
   const page = await openDevice(teacher);
   const listRequest = new Promise<Route>(resolve => void page.route('**/media?*', resolve));
-  await openRecentFiles(page);
+  await openMenuItem(page, 'Recent files');
   await takeScreenshots(page, 'files-loading');
 
   await (await listRequest).abort();
@@ -39,4 +40,31 @@ test('recent files without content', async ({ teacher, openDevice }) => {
   await page.getByRole('button', { name: 'Retry' }).click();
   await expect(page.getByText('No files yet')).toBeVisible();
   await takeScreenshots(page, 'files-empty');
+});
+
+test('covers and their uploads', async ({ teacher, openDevice }) => {
+  const books = KNOWN_BOOKS.slice(0, 4).map(({ isbn }) => ({
+    title: isbn,
+    isbn,
+    isLookupPending: true,
+  }));
+  await teacher.api.saveRecords('books', [...books, { title: 'Our class stories' }]);
+  const page = await openDevice(teacher);
+  await openMenuItem(page, 'Library');
+  await expect(page.getByTestId('cover-image')).toHaveCount(books.length);
+  await takeScreenshots(page, 'files-covers');
+
+  await page.getByRole('button', { name: /^Our class stories/ }).click();
+  await Promise.all([
+    page.waitForResponse('**/media'),
+    chooseCover(page, Buffer.from('not an image')),
+  ]);
+  await page.route('**/media', route => route.abort());
+  await chooseCover(page);
+  await takeScreenshots(page, 'files-cover-chosen');
+
+  await page.reload();
+  await openMenuItem(page, 'Recent files');
+  await expect(page.getByText('Waiting to upload')).toBeVisible();
+  await takeScreenshots(page, 'files-upload-states');
 });

@@ -1,6 +1,8 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import type { TestUser } from '../../dev/api/accounts';
 import { type MediaFields, uploadMedia } from '../../dev/api/media';
+import { drawCoverPng } from '../../dev/services/isbnLookup/drawCover';
+import { pickFile } from './systemDialogs';
 
 /** Uploads a file as another device would, and returns its content. */
 export async function uploadPdf(
@@ -13,7 +15,16 @@ export async function uploadPdf(
   return content;
 }
 
-export async function openRecentFiles(page: Page): Promise<void> {
+export async function openMenuItem(page: Page, label: string): Promise<void> {
   await page.getByRole('button', { name: 'Open menu' }).click();
-  await page.getByLabel('Recent files', { exact: true }).click();
+  await page.getByRole('link', { name: label, exact: true }).click();
+}
+
+/** Starts on the book's page. */
+export async function chooseCover(page: Page, buffer = drawCoverPng(3)): Promise<void> {
+  await page.getByRole('button', { name: 'More actions' }).click();
+  await pickFile(page, { name: 'IMG_2041.png', mimeType: 'image/png', buffer }, () =>
+    page.getByRole('button', { name: 'Choose a cover picture' }).click(),
+  );
+  await expect(page.getByText('Cover saved')).toBeVisible();
 }
