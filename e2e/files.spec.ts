@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 import { goOffline, goOnline } from './support/device';
-import { chooseCover, openMenuItem, uploadPdf } from './support/files';
+import { chooseCover, uploadPdf } from './support/files';
 import { expect, test } from './support/fixtures';
+import { openMenuItem } from './support/navigation';
 import { capturePrintedPdf, captureSharedFile } from './support/systemDialogs';
 
 async function expectCoverImage(page: Page): Promise<void> {

@@ -1,8 +1,9 @@
 import type { Route } from '@playwright/test';
 import { KNOWN_BOOKS } from '../../dev/services/isbnLookup/knownBooks';
 import { goOffline } from '../support/device';
-import { chooseCover, openMenuItem, uploadPdf } from '../support/files';
+import { chooseCover, uploadPdf } from '../support/files';
 import { expect, test } from '../support/fixtures';
+import { openMenuItem } from '../support/navigation';
 import { takeScreenshots } from '../support/screenshots';
 
 test('recent files', async ({ teacher, librarian, openDevice }) => {

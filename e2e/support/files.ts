@@ -15,11 +15,6 @@ export async function uploadPdf(
   return content;
 }
 
-export async function openMenuItem(page: Page, label: string): Promise<void> {
-  await page.getByRole('button', { name: 'Open menu' }).click();
-  await page.getByRole('link', { name: label, exact: true }).click();
-}
-
 /** Starts on the book's page. */
 export async function chooseCover(page: Page, buffer = drawCoverPng(3)): Promise<void> {
   await page.getByRole('button', { name: 'More actions' }).click();

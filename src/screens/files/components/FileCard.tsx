@@ -11,12 +11,11 @@ import { joinDetails } from '../../../domain/text';
 import { useAppSelector } from '../../../hooks/useAppStore';
 import { useRecord } from '../../../hooks/useRecord';
 import { useTheme } from '../../../hooks/useTheme';
-import { describeErrorCode } from '../../../services/errorMessages';
 import { selectIsOnline } from '../../../store/selectors/sync';
 import type { MediaFile } from '../../../store/uploads/mediaFile';
 import { formatFileSize } from '../../../utils/formatFileSize';
 import { FILE_KINDS } from '../fileKinds';
-import { getUploadStatus } from '../getUploadStatus';
+import { describeUploadProblem, getUploadStatus } from '../uploadStatus';
 
 interface FileCardProps {
   file: MediaFile;
@@ -34,7 +33,7 @@ export function FileCard({ file, isOpening, onPress }: FileCardProps): ReactElem
   const badge = colleague ? { label: colleague.displayName, icon: 'person' as const } : status;
   const time = toTimeOfDay(new Date(file.createdAt));
   const details = joinDetails([kind.label, time, formatFileSize(file.sizeBytes)]);
-  const problem = isOnline && file.errorCode ? describeErrorCode(file.errorCode) : null;
+  const problem = describeUploadProblem(file, isOnline);
 
   return (
     <PressableCard

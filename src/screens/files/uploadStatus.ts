@@ -1,5 +1,6 @@
 import type { IconName } from '../../components/common/Icon';
 import { accents } from '../../constants/theme';
+import { describeErrorCode } from '../../services/errorMessages';
 import type { MediaFile } from '../../store/uploads/mediaFile';
 
 interface UploadStatus {
@@ -18,4 +19,14 @@ export function getUploadStatus(file: MediaFile, isOnline: boolean): UploadStatu
   return isOnline && !file.errorCode
     ? { label: 'Uploading…', icon: 'cloud-upload', accent: accents.info }
     : { label: 'Waiting to upload', icon: 'time', accent: accents.warning };
+}
+
+export function describeUploadProblem(file: MediaFile, isOnline: boolean): string | null {
+  if (!file.errorCode) {
+    return null;
+  }
+  if (file.uploadState === 'failed') {
+    return describeErrorCode(file.errorCode);
+  }
+  return isOnline ? "It didn't go through yet. We'll keep trying." : null;
 }
