@@ -21,7 +21,10 @@ import { TagDetailScreen } from '../screens/tags/TagDetailScreen';
 import { TagEditorScreen } from '../screens/tags/TagEditorScreen';
 import { TagsScreen } from '../screens/tags/TagsScreen';
 import { TemplatesScreen } from '../screens/tags/TemplatesScreen';
+import { BulkAssignScreen } from '../screens/timetable/BulkAssignScreen';
+import { EntryEditorScreen } from '../screens/timetable/EntryEditorScreen';
 import { SlotGeneratorScreen } from '../screens/timetable/SlotGeneratorScreen';
+import { SlotTimesScreen } from '../screens/timetable/SlotTimesScreen';
 import { TimetableScreen } from '../screens/timetable/TimetableScreen';
 import { Stack, STACK_OPTIONS } from './stack';
 
@@ -53,6 +56,9 @@ export function SchoolStack(): ReactElement {
       <Stack.Screen name="ExportPlans" component={ExportPlansScreen} />
       <Stack.Screen name="Timetable" component={TimetableScreen} />
       <Stack.Screen name="SlotGenerator" component={SlotGeneratorScreen} />
+      <Stack.Screen name="SlotTimes" component={SlotTimesScreen} />
+      <Stack.Screen name="EntryEditor" component={EntryEditorScreen} />
+      <Stack.Screen name="BulkAssign" component={BulkAssignScreen} />
     </Stack.Navigator>
   );
 }

@@ -47,6 +47,16 @@ export type RootStackParamList = {
 
   Timetable: undefined;
   SlotGenerator: undefined;
+  SlotTimes: undefined;
+  /** Without `entryId` it adds an entry. `date` is the day whose plan an own entry links to. */
+  EntryEditor: {
+    slotId: string;
+    entryId?: string;
+    classId?: string;
+    teacherId?: string;
+    date?: string;
+  };
+  BulkAssign: { classId?: string; teacherId?: string };
 };
 
 export type RouteName = keyof RootStackParamList;
