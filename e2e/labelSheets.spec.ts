@@ -52,7 +52,7 @@ async function printLabels(
   { firstLabelIndex = 0, offset = NO_PRINTER_OFFSET, fileName = '' } = {},
 ): Promise<Buffer> {
   const pages = planPrintJobs(labels, sheet, firstLabelIndex).flatMap(job => job.pages);
-  const html = buildLabelSheetHtml({ pages, sheet, offset, fonts: await loadFonts() });
+  const html = await buildLabelSheetHtml({ pages, sheet, offset, fonts: await loadFonts() });
   return printHtml(page, html, fileName || undefined);
 }
 

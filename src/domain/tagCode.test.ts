@@ -19,6 +19,8 @@ describe('getTagCode', () => {
     ['qr', 'T-1a2b3c4d', { symbology: 'qr', payload: 'T-1a2b3c4d' }],
     ['barcode', ISBN, { symbology: 'ean13', payload: ISBN }],
     ['barcode', 'T-1a2b3c4d', { symbology: 'code128', payload: 'T-1a2b3c4d' }],
+    ['barcode', '5012345678900', { symbology: 'code128', payload: 'T-1a2b3c4d' }],
+    ['barcode', '9780000000001', { symbology: 'code128', payload: 'T-1a2b3c4d' }],
     ['none', ISBN, null],
   ] as const)('encodes code type %s with value %s', (codeType, codeValue, expected) => {
     expect(getTagCode({ id: TAG_ID, codeType, codeValue })).toEqual(expected);

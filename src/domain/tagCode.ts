@@ -1,3 +1,5 @@
+import { parseIsbn } from './isbn';
+
 export type CodeType = 'none' | 'qr' | 'barcode';
 
 export interface TagCode {
@@ -25,7 +27,7 @@ export function getTagCode(tag: {
   codeType: CodeType;
   codeValue: string;
 }): TagCode | null {
-  const isbn = /^\d{13}$/.test(tag.codeValue) ? tag.codeValue : null;
+  const { isbn } = parseIsbn(tag.codeValue);
   const shortCode = getShortCode(tag.id);
   switch (tag.codeType) {
     case 'none':

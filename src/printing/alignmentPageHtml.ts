@@ -6,7 +6,7 @@ import type { Box, Point } from '../domain/labels/geometry';
 import { centerBox, getCenter, insetBox, splitRows } from '../domain/labels/geometry';
 import { fillRect, inks, strokeRect } from '../domain/labels/shapes';
 import type { PrinterOffset } from '../domain/labels/sheets';
-import { getLabelBox, getLabelsPerPage, MAX_PRINTER_OFFSET_MM } from '../domain/labels/sheets';
+import { describePrinterOffset, formatSignedNumber, getLabelBox, getLabelsPerPage, MAX_PRINTER_OFFSET_MM } from '../domain/labels/sheets';
 import type { TextBlock } from '../domain/labels/textStack';
 import { layoutTextStack } from '../domain/labels/textStack';
 import type { LabelElement } from '../domain/labels/types';
@@ -32,10 +32,6 @@ interface AlignmentPageOptions {
   fonts: PrintFonts;
 }
 
-function formatSigned(value: number): string {
-  return value > 0 ? `+${value}` : String(value).replace('-', '−');
-}
-
 function drawCaption(text: string, center: Point): LabelElement[] {
   const block: TextBlock = { fields: [text], fontSize: 2.4, weight: 'semiBold', color: inks.text };
   return layoutTextStack([block], centerBox(center, 14, 4), 'center');
@@ -58,7 +54,7 @@ function drawScale(axis: 'x' | 'y', origin: Point, minMm: number, maxMm: number)
     const captionCenter =
       axis === 'x' ? { ...center, y: center.y + 3.6 } : { ...center, x: center.x + 4.4 };
     const hasCaption = valueMm % (isSigned ? 5 : 10) === 0;
-    const caption = isSigned ? formatSigned(valueMm) : String(valueMm);
+    const caption = isSigned ? formatSignedNumber(valueMm) : String(valueMm);
     return [fillRect(tick, inks.code), ...(hasCaption ? drawCaption(caption, captionCenter) : [])];
   });
 }
@@ -77,7 +73,7 @@ function drawInstructions(sheet: LabelSheet, offset: PrinterOffset): LabelElemen
   const paper = PAPER_SIZES[sheet.paperSize];
   const panel = centerBox({ x: paper.widthMm / 2, y: paper.heightMm * 0.6 }, 164, 84);
   const [headerBox, body] = splitRows(insetBox(panel, 9, 7), 17);
-  const summary = `Printed with across ${formatSigned(offset.xMm)} mm, down ${formatSigned(offset.yMm)} mm`;
+  const summary = describePrinterOffset(offset);
   const header: TextBlock[] = [
     { fields: ['Printer alignment'], fontSize: 6.5, weight: 'extraBold', color: inks.indigo },
     { fields: [sheet.name, summary], fontSize: 3.2, weight: 'semiBold', color: inks.muted },

@@ -20,6 +20,8 @@ interface LabelSheetOptions {
   sheet: LabelSheet;
   offset: PrinterOffset;
   fonts: PrintFonts;
+  /** Awaited after each page, so the caller can show progress, or abort by rejecting. */
+  onPageBuilt?(builtPageCount: number): Promise<void>;
 }
 
 function buildLabelSvg({ template, content }: Label, sheet: LabelSheet): string {
@@ -27,7 +29,7 @@ function buildLabelSvg({ template, content }: Label, sheet: LabelSheet): string 
   const { elements, problem } = layoutLabel(template, content, size);
   if (problem) {
     throw new RangeError(
-      `template ${template.id} cannot be printed on sheet ${sheet.id}: ${problem.type}`,
+      `template ${template.id} cannot be printed on sheet ${sheet.id}: ${problem}`,
     );
   }
   const cutLineBox = insetBox(createBox(size), -CUT_LINE_WIDTH_MM / 2);
@@ -37,8 +39,8 @@ function buildLabelSvg({ template, content }: Label, sheet: LabelSheet): string 
   return buildSvgElements([...cutLines, ...elements]);
 }
 
-/** Builds one print job. Throws if `layoutLabel` reports a problem for any of its labels. */
-export function buildLabelSheetHtml({ pages, sheet, offset, fonts }: LabelSheetOptions): string {
+/** Builds one print job. Rejects if `layoutLabel` reports a problem for any of its labels. */
+export async function buildLabelSheetHtml({ pages, sheet, offset, fonts, onPageBuilt }: LabelSheetOptions): Promise<string> {
   const labelCount = sumBy(pages, page => page.labels.length);
   if (labelCount < 1 || labelCount > MAX_LABELS_PER_JOB) {
     throw new RangeError(
@@ -47,13 +49,14 @@ export function buildLabelSheetHtml({ pages, sheet, offset, fonts }: LabelSheetO
   }
   // The copies of a tag are one object, so each tag is laid out and encoded once.
   const getLabelSvg = memoize((label: Label) => buildLabelSvg(label, sheet));
-  const svgPages = pages.map(({ labels, firstLabelIndex }) =>
-    labels
-      .map((label, index) => {
-        const { x, y } = getLabelBox(sheet, firstLabelIndex + index, offset);
-        return `<g transform="translate(${formatNumber(x)} ${formatNumber(y)})">${getLabelSvg(label)}</g>`;
-      })
-      .join(''),
-  );
+  const svgPages: string[] = [];
+  for (const { labels, firstLabelIndex } of pages) {
+    const groups = labels.map((label, index) => {
+      const { x, y } = getLabelBox(sheet, firstLabelIndex + index, offset);
+      return `<g transform="translate(${formatNumber(x)} ${formatNumber(y)})">${getLabelSvg(label)}</g>`;
+    });
+    svgPages.push(groups.join(''));
+    await onPageBuilt?.(svgPages.length);
+  }
   return buildSvgDocument({ title: 'Labels', fonts, paperSize: sheet.paperSize, pages: svgPages });
 }

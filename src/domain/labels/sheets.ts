@@ -17,6 +17,14 @@ export interface PrinterOffset {
 export const NO_PRINTER_OFFSET: PrinterOffset = { xMm: 0, yMm: 0 };
 export const MAX_PRINTER_OFFSET_MM = 5;
 
+export function formatSignedNumber(value: number): string {
+  return value > 0 ? `+${value}` : String(value).replace('-', '−');
+}
+
+export function describePrinterOffset({ xMm, yMm }: PrinterOffset): string {
+  return `Across ${formatSignedNumber(xMm)} mm, down ${formatSignedNumber(yMm)} mm`;
+}
+
 /** `locale` is a language tag such as `en-US`. */
 export function getDefaultPaperSize(locale: string): PaperSize {
   return LETTER_REGION_PATTERN.test(locale) ? 'Letter' : 'A4';
