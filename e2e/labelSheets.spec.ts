@@ -247,6 +247,6 @@ test('the alignment page is one page that states the saved offset', async ({ pag
   const pdf = await printHtml(page, html, 'alignment.pdf');
 
   expect(await readPdfPages(pdf)).toMatchObject([
-    { text: expect.stringContaining('across +1.5 mm, down −0.5 mm') },
+    { text: expect.stringContaining('Across +1.5 mm, down −0.5 mm') },
   ]);
 });

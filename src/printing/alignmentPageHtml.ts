@@ -6,7 +6,13 @@ import type { Box, Point } from '../domain/labels/geometry';
 import { centerBox, getCenter, insetBox, splitRows } from '../domain/labels/geometry';
 import { fillRect, inks, strokeRect } from '../domain/labels/shapes';
 import type { PrinterOffset } from '../domain/labels/sheets';
-import { describePrinterOffset, formatSignedNumber, getLabelBox, getLabelsPerPage, MAX_PRINTER_OFFSET_MM } from '../domain/labels/sheets';
+import {
+  describePrinterOffset,
+  formatSignedNumber,
+  getLabelBox,
+  getLabelsPerPage,
+  MAX_PRINTER_OFFSET_MM,
+} from '../domain/labels/sheets';
 import type { TextBlock } from '../domain/labels/textStack';
 import { layoutTextStack } from '../domain/labels/textStack';
 import type { LabelElement } from '../domain/labels/types';

@@ -4,7 +4,11 @@ import type { Label } from '../domain/labels/types';
 import { buildLabelSheetHtml } from './labelSheetHtml';
 import { loadPrintFonts } from './printFonts';
 
-function buildHtml(labels: Label[], sheetId = '5160', fonts = { fontFaceCss: '' }): Promise<string> {
+function buildHtml(
+  labels: Label[],
+  sheetId = '5160',
+  fonts = { fontFaceCss: '' },
+): Promise<string> {
   const pages = [{ firstLabelIndex: 0, labels }];
   return buildLabelSheetHtml({ pages, sheet: getSheet(sheetId), offset: NO_PRINTER_OFFSET, fonts });
 }

@@ -40,7 +40,13 @@ function buildLabelSvg({ template, content }: Label, sheet: LabelSheet): string 
 }
 
 /** Builds one print job. Rejects if `layoutLabel` reports a problem for any of its labels. */
-export async function buildLabelSheetHtml({ pages, sheet, offset, fonts, onPageBuilt }: LabelSheetOptions): Promise<string> {
+export async function buildLabelSheetHtml({
+  pages,
+  sheet,
+  offset,
+  fonts,
+  onPageBuilt,
+}: LabelSheetOptions): Promise<string> {
   const labelCount = sumBy(pages, page => page.labels.length);
   if (labelCount < 1 || labelCount > MAX_LABELS_PER_JOB) {
     throw new RangeError(

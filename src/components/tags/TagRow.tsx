@@ -25,7 +25,13 @@ interface TagRowProps {
   isTargetHidden?: boolean;
 }
 
-function TagRowView({ tag, onPress, onLongPress, isChecked, isTargetHidden = false }: TagRowProps): ReactElement {
+function TagRowView({
+  tag,
+  onPress,
+  onLongPress,
+  isChecked,
+  isTargetHidden = false,
+}: TagRowProps): ReactElement {
   const styles = useStyles();
   const { template, content } = useTagLabel(tag);
   const title = content.studentName ?? content.targetLabel;
@@ -44,7 +50,12 @@ function TagRowView({ tag, onPress, onLongPress, isChecked, isTargetHidden = fal
     >
       <View aria-hidden style={styles.thumbnail}>
         <View style={styles.thumbnailEdge}>
-          <LabelPreview template={template} content={content} width={THUMBNAIL_WIDTH - 2} maxHeight={THUMBNAIL_HEIGHT - 2} />
+          <LabelPreview
+            template={template}
+            content={content}
+            width={THUMBNAIL_WIDTH - 2}
+            maxHeight={THUMBNAIL_HEIGHT - 2}
+          />
         </View>
       </View>
       <View style={styles.texts}>

@@ -24,7 +24,10 @@ function removeInvisibleCharacters(text: string): string {
   return text.replace(INVISIBLE_PATTERN, '');
 }
 
-export function findProblemType({ template, content }: Label, sheet: LabelSheet): FitProblemType | null {
+export function findProblemType(
+  { template, content }: Label,
+  sheet: LabelSheet,
+): FitProblemType | null {
   const { elements, problem } = layoutLabel(template, content, getLabelSize(sheet));
   if (problem) {
     return problem;
@@ -37,7 +40,10 @@ export function findProblemType({ template, content }: Label, sheet: LabelSheet)
 }
 
 /** Labels with equal keys fit alike, because a title never takes space from a name or a code. */
-function getFitKey({ template, content: { code, studentName, className, schoolName } }: Label): string {
+function getFitKey({
+  template,
+  content: { code, studentName, className, schoolName },
+}: Label): string {
   const codeKey = code && [code.symbology, code.payload.length];
   return JSON.stringify([template.id, codeKey, studentName, className, schoolName]);
 }
@@ -61,7 +67,9 @@ export function findFitProblem(labels: readonly Label[], sheet: LabelSheet): Fit
   if (!failure) {
     return null;
   }
-  const affectedLabels = failures.filter(({ type }) => type === failure.type).map(({ label }) => label);
+  const affectedLabels = failures
+    .filter(({ type }) => type === failure.type)
+    .map(({ label }) => label);
   const { sheetIds } = failure.label.template;
   const candidateSheets = sortBy(
     LABEL_SHEETS.filter(({ paperSize }) => paperSize === sheet.paperSize),

@@ -60,11 +60,7 @@ export function isLargeEnough(template: TagTemplate, size: Size): boolean {
 }
 
 /** Lays out one label in millimetres. The preview and the PDF both draw this result. */
-export function layoutLabel(
-  template: TagTemplate,
-  content: LabelContent,
-  size: Size,
-): LabelLayout {
+export function layoutLabel(template: TagTemplate, content: LabelContent, size: Size): LabelLayout {
   if (!isLargeEnough(template, size)) {
     return { elements: null, problem: 'labelTooSmall' };
   }

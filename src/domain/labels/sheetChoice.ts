@@ -19,7 +19,10 @@ export interface SheetChoice {
   suitability: 'recommended' | 'possible' | 'tooSmall';
 }
 
-export function getPreferredSheet(template: TagTemplate, preferences: SheetPreferences): LabelSheet {
+export function getPreferredSheet(
+  template: TagTemplate,
+  preferences: SheetPreferences,
+): LabelSheet {
   const sheetId = preferences.sheetIdsByTemplateId[template.id];
   return (
     [...listSheets([template]), ...LABEL_SHEETS].find(({ id }) => id === sheetId) ??
@@ -45,13 +48,15 @@ export function listSheetChoices(
   paperSize: LabelSheet['paperSize'],
 ): SheetChoice[] {
   const recommendedSheets = listSheets(templates);
-  const choices = uniqBy([...recommendedSheets, ...LABEL_SHEETS], 'id').map((sheet): SheetChoice => {
-    if (recommendedSheets.includes(sheet)) {
-      return { sheet, suitability: 'recommended' };
-    }
-    const fitsAll = templates.every(template => isLargeEnough(template, getLabelSize(sheet)));
-    return { sheet, suitability: fitsAll ? 'possible' : 'tooSmall' };
-  });
+  const choices = uniqBy([...recommendedSheets, ...LABEL_SHEETS], 'id').map(
+    (sheet): SheetChoice => {
+      if (recommendedSheets.includes(sheet)) {
+        return { sheet, suitability: 'recommended' };
+      }
+      const fitsAll = templates.every(template => isLargeEnough(template, getLabelSize(sheet)));
+      return { sheet, suitability: fitsAll ? 'possible' : 'tooSmall' };
+    },
+  );
   return sortBy(
     choices,
     ({ suitability }) => suitability === 'tooSmall',

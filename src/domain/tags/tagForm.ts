@@ -83,7 +83,16 @@ export function getNewTagFormValues({
 }
 
 export function getExistingTagFormValues(tag: Tag, book: Book | undefined): TagFormValues {
-  const { templateId, targetType, targetLabel, studentName, classId, schoolName, codeType, copies } = tag;
+  const {
+    templateId,
+    targetType,
+    targetLabel,
+    studentName,
+    classId,
+    schoolName,
+    codeType,
+    copies,
+  } = tag;
   const isBookTag = targetType === 'book';
   return {
     templateId,

@@ -30,11 +30,16 @@ export function PrintSheetScreen({ route }: ScreenProps<'PrintSheet'>): ReactEle
   const { group, groups, jobs } = queue;
   const [job] = jobs;
   const jobLabels = useMemo(() => uniq(job?.pages.flatMap(({ labels }) => labels)), [job]);
-  const problem = useMemo(() => (group ? findFitProblem(jobLabels, group.sheet) : null), [jobLabels, group]);
+  const problem = useMemo(
+    () => (group ? findFitProblem(jobLabels, group.sheet) : null),
+    [jobLabels, group],
+  );
 
   const changeSheet = (sheet: LabelSheet): void => chooseSheet(group?.templates ?? [], sheet);
   const replaceBarcodes = (sheet: LabelSheet): void => {
-    const affectedLabels = jobLabels.filter(label => findProblemType(label, sheet) === problem?.type);
+    const affectedLabels = jobLabels.filter(
+      label => findProblemType(label, sheet) === problem?.type,
+    );
     dispatch(switchTagsToQrCode(affectedLabels.map(({ tagId }) => tagId)));
   };
 
@@ -66,7 +71,12 @@ export function PrintSheetScreen({ route }: ScreenProps<'PrintSheet'>): ReactEle
             pages={job.pages}
             onSelectFirstLabel={queue.setFirstLabelIndex}
           />
-          <PrintSettings queue={queue} group={group} onOpenTagPicker={tagPicker.open} onChooseSheet={changeSheet} />
+          <PrintSettings
+            queue={queue}
+            group={group}
+            onOpenTagPicker={tagPicker.open}
+            onChooseSheet={changeSheet}
+          />
         </ScrollContent>
       ) : (
         <EmptyState
@@ -76,7 +86,12 @@ export function PrintSheetScreen({ route }: ScreenProps<'PrintSheet'>): ReactEle
           action={{ label: 'Choose tags', onPress: tagPicker.open }}
         />
       )}
-      <TagPickerSheet tagIds={tagIds} onChange={setTagIds} isOpen={tagPicker.isOpen} onClose={tagPicker.close} />
+      <TagPickerSheet
+        tagIds={tagIds}
+        onChange={setTagIds}
+        isOpen={tagPicker.isOpen}
+        onClose={tagPicker.close}
+      />
     </Screen>
   );
 }

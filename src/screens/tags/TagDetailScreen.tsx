@@ -31,7 +31,11 @@ export function TagDetailScreen({ route, navigation }: ScreenProps<'TagDetail'>)
 
   const footer = (
     <Footer>
-      <Button label="Edit" variant="secondary" onPress={() => navigation.navigate('TagEditor', { tagId })} />
+      <Button
+        label="Edit"
+        variant="secondary"
+        onPress={() => navigation.navigate('TagEditor', { tagId })}
+      />
       {tag.state === 'archived' ? (
         <Button label="Restore" icon="arrow-undo-outline" onPress={restoreTags} />
       ) : (
@@ -45,7 +49,11 @@ export function TagDetailScreen({ route, navigation }: ScreenProps<'TagDetail'>)
   );
 
   return (
-    <Screen title="Tag" action={{ icon: 'ellipsis-horizontal', label: 'More actions', onPress: menu.open }} footer={footer}>
+    <Screen
+      title="Tag"
+      action={{ icon: 'ellipsis-horizontal', label: 'More actions', onPress: menu.open }}
+      footer={footer}
+    >
       <ScrollContent>
         <TagDetails tag={tag} />
       </ScrollContent>

@@ -2,7 +2,11 @@ import { useState, type ReactElement } from 'react';
 import { Screen } from '../../components/layout/Screen';
 import { NotFoundState } from '../../components/states/NotFoundState';
 import { getTagTemplate } from '../../constants/tagTemplates';
-import { getExistingTagFormValues, getNewTagFormValues, type TagFormValues } from '../../domain/tags/tagForm';
+import {
+  getExistingTagFormValues,
+  getNewTagFormValues,
+  type TagFormValues,
+} from '../../domain/tags/tagForm';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useRecord } from '../../hooks/useRecord';
 import { selectRecord } from '../../store/selectors/records';

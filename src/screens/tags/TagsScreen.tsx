@@ -20,9 +20,11 @@ export function TagsScreen({ route, navigation }: ScreenProps<'Tags'>): ReactEle
   const { selectedIds, endSelection } = selection;
   const tagIds = useMemo(() => [...(selectedIds ?? [])], [selectedIds]);
   const selectedTags = useAppSelector(state => selectTagsByIds(state, tagIds));
-  const selectionTitle = selectedTags.length > 0 ? `${formatNumber(selectedTags.length)} selected` : 'Select tags';
+  const selectionTitle =
+    selectedTags.length > 0 ? `${formatNumber(selectedTags.length)} selected` : 'Select tags';
 
-  const openTemplates = (): void => navigation.navigate('Templates', bookId ? { bookIds: [bookId] } : undefined);
+  const openTemplates = (): void =>
+    navigation.navigate('Templates', bookId ? { bookIds: [bookId] } : undefined);
 
   return (
     <Screen

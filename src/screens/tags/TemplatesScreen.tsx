@@ -33,7 +33,12 @@ export function TemplatesScreen({ route, navigation }: ScreenProps<'Templates'>)
       <ScrollContent>
         <ChipRow>
           {KIND_OPTIONS.map(({ value, label }) => (
-            <Chip key={label} label={label} isSelected={value === kind} onPress={() => setKind(value)} />
+            <Chip
+              key={label}
+              label={label}
+              isSelected={value === kind}
+              onPress={() => setKind(value)}
+            />
           ))}
         </ChipRow>
         <TemplateGrid

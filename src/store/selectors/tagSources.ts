@@ -12,13 +12,20 @@ import { selectBookTable } from './tags';
 
 /** Leaves out deleted books. `bookIds` must keep its identity between renders. */
 export const selectBooksByIds = createSelector(
-  [selectBookTable, (state: RootState) => state.outbox.replacedBookIds, (_state: RootState, bookIds: readonly string[]) => bookIds],
-  (books, replacedIds, bookIds) => [...new Set(bookIds.flatMap(id => findRecord(books, replacedIds[id] ?? id) ?? []))],
+  [
+    selectBookTable,
+    (state: RootState) => state.outbox.replacedBookIds,
+    (_state: RootState, bookIds: readonly string[]) => bookIds,
+  ],
+  (books, replacedIds, bookIds) => [
+    ...new Set(bookIds.flatMap(id => findRecord(books, replacedIds[id] ?? id) ?? [])),
+  ],
 );
 
 export const selectClassStudentNames = createSelector(
   [selectStudents, (_state: RootState, classId: string | null) => classId],
-  (students, classId) => students.filter(student => student.classId === classId).map(({ name }) => name),
+  (students, classId) =>
+    students.filter(student => student.classId === classId).map(({ name }) => name),
 );
 
 /** The member's class with the most students, or null if the member teaches none. */

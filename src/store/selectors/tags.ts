@@ -40,7 +40,8 @@ const selectSortedTagIndex = createSelector(selectTagIndexShards, parts =>
 function getCurrentSearchKey({ tag, searchKey }: TagIndexEntry, books: Table<Book>): string {
   const book = findLinkedRecord(books, tag.targetId);
   const isCurrent =
-    !book || (book.title === tag.targetLabel && (book.isbn === null || book.isbn === tag.codeValue));
+    !book ||
+    (book.title === tag.targetLabel && (book.isbn === null || book.isbn === tag.codeValue));
   return isCurrent ? searchKey : buildTagSearchKey({ ...tag, ...getBookDerivedValues(tag, book) });
 }
 
@@ -56,7 +57,10 @@ export const selectTagsMatching = createSelector(
   (entries, filter) => {
     const terms = splitSearchTerms(filter.query);
     return entries
-      .filter(({ tag, searchKey }) => matchesTagCriteria(tag, filter) && matchesSearchTerms(searchKey, terms))
+      .filter(
+        ({ tag, searchKey }) =>
+          matchesTagCriteria(tag, filter) && matchesSearchTerms(searchKey, terms),
+      )
       .map(({ tag }) => tag);
   },
 );
@@ -92,7 +96,11 @@ export const selectPrintableLabels = createSelector(
   [selectPrintableTags, selectBookTable, selectClassTable],
   (tags, books, classes): TagLabel[] =>
     tags.map(tag =>
-      buildTagLabel(tag, findLinkedRecord(books, tag.targetId), findLinkedRecord(classes, tag.classId)?.name),
+      buildTagLabel(
+        tag,
+        findLinkedRecord(books, tag.targetId),
+        findLinkedRecord(classes, tag.classId)?.name,
+      ),
     ),
 );
 
@@ -101,4 +109,3 @@ export function selectIsShortCodeTaken(state: RootState, tagId: string): boolean
   const shard = selectTagTable(state)[getShardKey(tagId)] ?? {};
   return Object.keys(shard).some(id => getShortCode(id) === shortCode);
 }
-

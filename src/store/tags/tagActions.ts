@@ -2,7 +2,12 @@ import { v4 as createUuid } from 'uuid';
 import { createTagIdGenerator } from '../../domain/tags/tagIds';
 import { getBookDerivedValues, type TagValues } from '../../domain/tags/tagLabel';
 import type { Tag } from '../../types/records';
-import { createRecords, recordUsageEvent, updateRecord, updateRecords } from '../records/recordActions';
+import {
+  createRecords,
+  recordUsageEvent,
+  updateRecord,
+  updateRecords,
+} from '../records/recordActions';
 import { selectRecord } from '../selectors/records';
 import { selectIsShortCodeTaken, selectPrintableTags } from '../selectors/tags';
 import type { AppThunk, RootState } from '../types';

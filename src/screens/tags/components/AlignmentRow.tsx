@@ -23,7 +23,10 @@ export function AlignmentRow({ sheet }: { sheet: LabelSheet }): ReactElement {
   const dialog = useDisclosure();
   const [offset, setOffset] = usePrinterOffset();
   const [isPrinting, setIsPrinting] = useState(false);
-  const summary = offset.xMm !== 0 || offset.yMm !== 0 ? describePrinterOffset(offset) : 'Print a test page first';
+  const summary =
+    offset.xMm !== 0 || offset.yMm !== 0
+      ? describePrinterOffset(offset)
+      : 'Print a test page first';
 
   const printTestPage = async (): Promise<void> => {
     const paper = PAPER_SIZES[sheet.paperSize];
@@ -65,12 +68,28 @@ export function AlignmentRow({ sheet }: { sheet: LabelSheet }): ReactElement {
       >
         <ScrollView contentContainerStyle={styles.content}>
           <AppText color="textMuted">
-            Print the test page on plain paper at actual size. Hold it against your {sheet.name} sheet, and follow the steps on it.
+            Print the test page on plain paper at actual size. Hold it against your {sheet.name}{' '}
+            sheet, and follow the steps on it.
           </AppText>
-          <Button variant="tinted" icon="print-outline" label="Print test page" onPress={requestTestPage} />
+          <Button
+            variant="tinted"
+            icon="print-outline"
+            label="Print test page"
+            onPress={requestTestPage}
+          />
           <FieldRow>
-            <OffsetField label="Across" directions={['left', 'right']} valueMm={offset.xMm} onChange={xMm => setOffset({ ...offset, xMm })} />
-            <OffsetField label="Down" directions={['up', 'down']} valueMm={offset.yMm} onChange={yMm => setOffset({ ...offset, yMm })} />
+            <OffsetField
+              label="Across"
+              directions={['left', 'right']}
+              valueMm={offset.xMm}
+              onChange={xMm => setOffset({ ...offset, xMm })}
+            />
+            <OffsetField
+              label="Down"
+              directions={['up', 'down']}
+              valueMm={offset.yMm}
+              onChange={yMm => setOffset({ ...offset, yMm })}
+            />
           </FieldRow>
           <AppText variant="small" color="textMuted">
             Plus moves the print right and down. This device remembers it for every sheet.

@@ -19,7 +19,11 @@ interface FirstLabelRowProps {
 }
 
 /** Offers the choice of the page preview with full-size touch targets. */
-export function FirstLabelRow({ sheet, firstLabelIndex, onChange }: FirstLabelRowProps): ReactElement {
+export function FirstLabelRow({
+  sheet,
+  firstLabelIndex,
+  onChange,
+}: FirstLabelRowProps): ReactElement {
   const picker = useDisclosure();
   const options = range(getLabelsPerPage(sheet)).map(index => ({
     value: index,

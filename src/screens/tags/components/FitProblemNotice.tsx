@@ -4,7 +4,11 @@ import { Button } from '../../../components/common/Button';
 import { Notice } from '../../../components/common/Notice';
 import type { LabelSheet } from '../../../constants/labelSheets';
 import { spacing } from '../../../constants/theme';
-import { describeFitProblem, isPrintBlocked, type FitProblem } from '../../../domain/labels/labelFit';
+import {
+  describeFitProblem,
+  isPrintBlocked,
+  type FitProblem,
+} from '../../../domain/labels/labelFit';
 
 interface FitProblemNoticeProps {
   problem: FitProblem;
@@ -13,7 +17,12 @@ interface FitProblemNoticeProps {
   onChooseSheet(sheet: LabelSheet): void;
 }
 
-export function FitProblemNotice({ problem, sheet, onUseQrCode, onChooseSheet }: FitProblemNoticeProps): ReactElement {
+export function FitProblemNotice({
+  problem,
+  sheet,
+  onUseQrCode,
+  onChooseSheet,
+}: FitProblemNoticeProps): ReactElement {
   const { canUseQrCode, fittingSheet } = problem;
   const hasRemedy = canUseQrCode || fittingSheet !== undefined;
   const message = describeFitProblem(problem, sheet);
@@ -27,7 +36,13 @@ export function FitProblemNotice({ problem, sheet, onUseQrCode, onChooseSheet }:
       {hasRemedy && (
         <View style={styles.remedies}>
           {canUseQrCode && (
-            <Button isCompact variant="secondary" label="Use a QR code" onPress={onUseQrCode} style={styles.remedy} />
+            <Button
+              isCompact
+              variant="secondary"
+              label="Use a QR code"
+              onPress={onUseQrCode}
+              style={styles.remedy}
+            />
           )}
           {fittingSheet && (
             <Button

@@ -26,7 +26,10 @@ export function JobPreview({ sheet, pages, onSelectFirstLabel }: JobPreviewProps
   const page = pages[pageIndex];
   const paper = PAPER_SIZES[sheet.paperSize];
   const maxHeight = useWindowDimensions().height * MAX_WINDOW_HEIGHT_SHARE;
-  const width = Math.min(useContentWidth() - 2 * sizes.touchTarget, (maxHeight * paper.widthMm) / paper.heightMm);
+  const width = Math.min(
+    useContentWidth() - 2 * sizes.touchTarget,
+    (maxHeight * paper.widthMm) / paper.heightMm,
+  );
   const hasSeveralPages = pages.length > 1;
   const canSelectFirstLabel = pageIndex === 0 && !sheet.hasCutLines;
 
@@ -59,7 +62,10 @@ export function JobPreview({ sheet, pages, onSelectFirstLabel }: JobPreviewProps
         )}
       </View>
       <AppText variant="caption" color="textMuted" isCentered aria-live="polite">
-        {joinDetails([`Sheet ${pageIndex + 1} of ${pages.length}`, canSelectFirstLabel && 'Tap the first unused label'])}
+        {joinDetails([
+          `Sheet ${pageIndex + 1} of ${pages.length}`,
+          canSelectFirstLabel && 'Tap the first unused label',
+        ])}
       </AppText>
     </PreviewStage>
   );

@@ -21,7 +21,12 @@ interface LargeLabelPreviewProps {
   onChangeTemplate?(): void;
 }
 
-export function LargeLabelPreview({ label, sheet, caption, onChangeTemplate }: LargeLabelPreviewProps): ReactElement {
+export function LargeLabelPreview({
+  label,
+  sheet,
+  caption,
+  onChangeTemplate,
+}: LargeLabelPreviewProps): ReactElement {
   const width = Math.min(useContentWidth() - 2 * spacing.xxl, MAX_LABEL_WIDTH);
   return (
     <PreviewStage style={styles.stage}>
@@ -37,7 +42,12 @@ export function LargeLabelPreview({ label, sheet, caption, onChangeTemplate }: L
           {caption}
         </AppText>
         {onChangeTemplate && (
-          <TextButton isSmall label="Change" accessibilityLabel="Change template" onPress={onChangeTemplate} />
+          <TextButton
+            isSmall
+            label="Change"
+            accessibilityLabel="Change template"
+            onPress={onChangeTemplate}
+          />
         )}
       </View>
     </PreviewStage>

@@ -15,7 +15,12 @@ interface OffsetFieldProps {
   onChange(valueMm: number): void;
 }
 
-export function OffsetField({ label, directions, valueMm, onChange }: OffsetFieldProps): ReactElement {
+export function OffsetField({
+  label,
+  directions,
+  valueMm,
+  onChange,
+}: OffsetFieldProps): ReactElement {
   const fieldStyles = useFieldStyles();
   const valueText = `${formatSignedNumber(valueMm)} mm`;
   return (

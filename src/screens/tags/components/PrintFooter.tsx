@@ -13,19 +13,33 @@ interface PrintFooterProps extends PrintJobControls {
 }
 
 /** Shows progress in place of the buttons, because iOS cannot print from behind a modal. */
-export function PrintFooter({ progress, printJob, shareJob, cancelJob, printLabel, isDisabled }: PrintFooterProps): ReactElement {
+export function PrintFooter({
+  progress,
+  printJob,
+  shareJob,
+  cancelJob,
+  printLabel,
+  isDisabled,
+}: PrintFooterProps): ReactElement {
   if (!progress) {
     return (
       <Footer>
         <Button label="Share PDF" variant="secondary" isDisabled={isDisabled} onPress={shareJob} />
-        <Button label={printLabel} icon="print-outline" isDisabled={isDisabled} onPress={printJob} />
+        <Button
+          label={printLabel}
+          icon="print-outline"
+          isDisabled={isDisabled}
+          onPress={printJob}
+        />
       </Footer>
     );
   }
 
   const { builtPageCount, pageCount } = progress;
   const status =
-    builtPageCount < pageCount ? `Preparing sheet ${builtPageCount + 1} of ${pageCount}` : 'Making the PDF';
+    builtPageCount < pageCount
+      ? `Preparing sheet ${builtPageCount + 1} of ${pageCount}`
+      : 'Making the PDF';
   return (
     <Footer>
       <Button label="Cancel" variant="secondary" onPress={cancelJob} />

@@ -12,7 +12,9 @@ export function PrintQueueSummary({ queue }: { queue: PrintQueue }): ReactElemen
     <>
       {groups.length > 1 && (
         <>
-          <Notice message={`These tags need ${groups.length} kinds of sheet. Print one kind, then load the next.`} />
+          <Notice
+            message={`These tags need ${groups.length} kinds of sheet. Print one kind, then load the next.`}
+          />
           <ChipRow>
             {groups.map(item => (
               <Chip

@@ -18,7 +18,12 @@ interface PrintSettingsProps {
   onChooseSheet(sheet: LabelSheet): void;
 }
 
-export function PrintSettings({ queue, group, onOpenTagPicker, onChooseSheet }: PrintSettingsProps): ReactElement {
+export function PrintSettings({
+  queue,
+  group,
+  onOpenTagPicker,
+  onChooseSheet,
+}: PrintSettingsProps): ReactElement {
   const { sheet, labels, labelCount } = group;
   const pageCount = sumBy(queue.jobs, ({ pages }) => pages.length);
   return (

@@ -5,7 +5,12 @@ import type { PickerOption } from '../../../components/overlays/OptionRow';
 import { PickerSheet } from '../../../components/overlays/PickerSheet';
 import type { LabelSheet } from '../../../constants/labelSheets';
 import { accents } from '../../../constants/theme';
-import { describeSheet, formatLabelSize, listSheetChoices, type SheetChoice } from '../../../domain/labels/sheetChoice';
+import {
+  describeSheet,
+  formatLabelSize,
+  listSheetChoices,
+  type SheetChoice,
+} from '../../../domain/labels/sheetChoice';
 import { getLabelSize } from '../../../domain/labels/sheets';
 import type { PrintGroup } from '../../../domain/tags/printGroups';
 import { joinDetails } from '../../../domain/text';
@@ -15,7 +20,11 @@ function buildOption({ sheet, suitability }: SheetChoice): PickerOption<string> 
   const isTooSmall = suitability === 'tooSmall';
   return {
     value: sheet.id,
-    label: joinDetails([sheet.name, suitability === 'recommended' && !sheet.hasCutLines && 'Best fit', isTooSmall && 'Too small']),
+    label: joinDetails([
+      sheet.name,
+      suitability === 'recommended' && !sheet.hasCutLines && 'Best fit',
+      isTooSmall && 'Too small',
+    ]),
     description: joinDetails([describeSheet(sheet), formatLabelSize(getLabelSize(sheet))]),
     isDisabled: isTooSmall,
   };
@@ -26,7 +35,10 @@ interface SheetRowProps {
   onChooseSheet(sheet: LabelSheet): void;
 }
 
-export function SheetRow({ group: { sheet, templates }, onChooseSheet }: SheetRowProps): ReactElement {
+export function SheetRow({
+  group: { sheet, templates },
+  onChooseSheet,
+}: SheetRowProps): ReactElement {
   const picker = useDisclosure();
   const choices = listSheetChoices(templates, sheet.paperSize);
 

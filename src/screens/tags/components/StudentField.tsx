@@ -19,8 +19,12 @@ interface StudentFieldProps {
 /** Chooses the whole class or one of its students, or takes a typed name. */
 export function StudentField({ form, canChooseWholeClass }: StudentFieldProps): ReactElement {
   const { values, classStudentNames, changeField } = form;
-  const hasWholeClassOption = canChooseWholeClass && classStudentNames.length > 0 && !hasSeveralBooks(values);
-  const wholeClassOption = { value: WHOLE_CLASS, label: `Whole class (${classStudentNames.length})` } as const;
+  const hasWholeClassOption =
+    canChooseWholeClass && classStudentNames.length > 0 && !hasSeveralBooks(values);
+  const wholeClassOption = {
+    value: WHOLE_CLASS,
+    label: `Whole class (${classStudentNames.length})`,
+  } as const;
   const names = union(classStudentNames, values.studentName ? [values.studentName] : []);
   const isWholeClass = isClassSet(values, classStudentNames);
 

@@ -39,7 +39,11 @@ export function TagDetails({ tag }: { tag: Tag }): ReactElement {
 
   return (
     <>
-      <LargeLabelPreview label={label} sheet={sheet} caption={joinDetails([label.template.name, sheet.name])} />
+      <LargeLabelPreview
+        label={label}
+        sheet={sheet}
+        caption={joinDetails([label.template.name, sheet.name])}
+      />
       <View style={styles.row}>
         <AppText variant="title" role="heading" numberOfLines={3} style={styles.title}>
           {studentName ?? targetLabel}

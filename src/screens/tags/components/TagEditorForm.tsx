@@ -51,7 +51,11 @@ export function TagEditorForm({ defaultValues, existingTag }: TagEditorFormProps
 
   const footer = (
     <Footer>
-      <Button label="Save" variant={existingTag?.state === 'archived' ? 'primary' : 'secondary'} onPress={saveTags} />
+      <Button
+        label="Save"
+        variant={existingTag?.state === 'archived' ? 'primary' : 'secondary'}
+        onPress={saveTags}
+      />
       {existingTag?.state !== 'archived' && (
         <Button
           label={isBatch ? `Print ${formatCount(labels.length, 'tag')}` : 'Print tag'}

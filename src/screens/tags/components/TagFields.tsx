@@ -32,7 +32,11 @@ function TagClassField({ form: { values, changeField } }: { form: TagForm }): Re
   return (
     <SelectField<string | null>
       label="Class"
-      options={[{ value: BOOK_CLASS_ID, label: "Each book's" }, { value: null, label: 'No class' }, ...classOptions]}
+      options={[
+        { value: BOOK_CLASS_ID, label: "Each book's" },
+        { value: null, label: 'No class' },
+        ...classOptions,
+      ]}
       value={values.classId}
       onChange={changeClass}
     />

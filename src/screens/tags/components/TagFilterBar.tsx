@@ -23,7 +23,12 @@ export function TagFilterBar({ filter, onChange }: TagFilterBarProps): ReactElem
       />
       <ChipRow>
         {book && (
-          <Chip isSelected role="checkbox" label={book.title} onPress={() => onChange({ ...filter, bookId: null })} />
+          <Chip
+            isSelected
+            role="checkbox"
+            label={book.title}
+            onPress={() => onChange({ ...filter, bookId: null })}
+          />
         )}
         <FilterChip
           label="Status"

@@ -1,6 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
-import { useCallback, useDeferredValue, useEffect, useRef, useState, type ReactElement } from 'react';
+import {
+  useCallback,
+  useDeferredValue,
+  useEffect,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { TextButton } from '../../../components/common/TextButton';
@@ -16,7 +23,13 @@ import { selectTagsMatching } from '../../../store/selectors/tags';
 import type { Tag } from '../../../types/records';
 import { TagFilterBar } from './TagFilterBar';
 
-function SelectButton({ tags, selection }: { tags: readonly Tag[]; selection: Selection }): ReactElement {
+function SelectButton({
+  tags,
+  selection,
+}: {
+  tags: readonly Tag[];
+  selection: Selection;
+}): ReactElement {
   const { selectedIds, selectIds } = selection;
   if (!selectedIds) {
     return <TextButton isSmall label="Select" onPress={() => selectIds([])} />;
@@ -24,7 +37,11 @@ function SelectButton({ tags, selection }: { tags: readonly Tag[]; selection: Se
   return tags.every(({ id }) => selectedIds.has(id)) ? (
     <TextButton isSmall label="Select none" onPress={() => selectIds([])} />
   ) : (
-    <TextButton isSmall label="Select all" onPress={() => selectIds([...selectedIds, ...tags.map(({ id }) => id)])} />
+    <TextButton
+      isSmall
+      label="Select all"
+      onPress={() => selectIds([...selectedIds, ...tags.map(({ id }) => id)])}
+    />
   );
 }
 
@@ -42,7 +59,10 @@ export function TagList({ initialBookId, selection }: TagListProps): ReactElemen
   const { selectedIds, toggleId } = selection;
 
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [deferredFilter]);
-  const openTag = useCallback(({ id }: Tag) => navigation.navigate('TagDetail', { tagId: id }), [navigation]);
+  const openTag = useCallback(
+    ({ id }: Tag) => navigation.navigate('TagDetail', { tagId: id }),
+    [navigation],
+  );
   const toggleTag = useCallback(({ id }: Tag) => toggleId(id), [toggleId]);
 
   return (
@@ -70,7 +90,11 @@ export function TagList({ initialBookId, selection }: TagListProps): ReactElemen
           />
         )}
         ListEmptyComponent={
-          <NoResultsState noun="tags" query={deferredFilter.query} onClear={() => setFilter(EMPTY_TAG_FILTER)} />
+          <NoResultsState
+            noun="tags"
+            query={deferredFilter.query}
+            onClear={() => setFilter(EMPTY_TAG_FILTER)}
+          />
         }
       />
     </>

@@ -42,7 +42,11 @@ function TagChecklist({ tagIds, onChange }: TagChecklistProps): ReactElement {
         maintainVisibleContentPosition={{ disabled: true }}
         renderItem={({ item: tag }) => (
           <View style={styles.row}>
-            <TagRow tag={tag} isChecked={selectedIds.has(tag.id)} onPress={() => onChange(xor(tagIds, [tag.id]))} />
+            <TagRow
+              tag={tag}
+              isChecked={selectedIds.has(tag.id)}
+              onPress={() => onChange(xor(tagIds, [tag.id]))}
+            />
           </View>
         )}
         ListEmptyComponent={
@@ -55,9 +59,18 @@ function TagChecklist({ tagIds, onChange }: TagChecklistProps): ReactElement {
   );
 }
 
-export function TagPickerSheet({ tagIds, onChange, ...controls }: TagChecklistProps & ModalControls): ReactElement {
+export function TagPickerSheet({
+  tagIds,
+  onChange,
+  ...controls
+}: TagChecklistProps & ModalControls): ReactElement {
   return (
-    <BottomSheet {...controls} isTall title="Tags to print" footer={<Button label="Done" onPress={controls.onClose} />}>
+    <BottomSheet
+      {...controls}
+      isTall
+      title="Tags to print"
+      footer={<Button label="Done" onPress={controls.onClose} />}
+    >
       <TagChecklist tagIds={tagIds} onChange={onChange} />
     </BottomSheet>
   );

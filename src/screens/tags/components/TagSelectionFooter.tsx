@@ -27,7 +27,12 @@ export function TagSelectionFooter({ tags, onFinished }: TagSelectionFooterProps
   return (
     <>
       <Footer>
-        <Button label="More" variant="secondary" isDisabled={tags.length === 0} onPress={menu.open} />
+        <Button
+          label="More"
+          variant="secondary"
+          isDisabled={tags.length === 0}
+          onPress={menu.open}
+        />
         <Button
           label={tagIds.length > 0 ? `Print ${formatCount(tagIds.length, 'tag')}` : 'Print'}
           icon="print-outline"

@@ -33,7 +33,9 @@ function BookField({ form, isMultiple }: { form: TagForm; isMultiple: boolean })
         label={isMultiple ? 'Books' : 'Book'}
         icon="book-outline"
         placeholder="Choose a book"
-        valueText={books.length > 1 ? `${formatCount(books.length, 'book')}, one tag each` : singleTitle}
+        valueText={
+          books.length > 1 ? `${formatCount(books.length, 'book')}, one tag each` : singleTitle
+        }
         error={methods.formState.errors.bookIds?.message}
         onPress={picker.open}
       />

@@ -24,7 +24,12 @@ interface TemplateCardProps {
   onPress(): void;
 }
 
-export function TemplateCard({ label, paperSize, width, onPress }: TemplateCardProps): ReactElement {
+export function TemplateCard({
+  label,
+  paperSize,
+  width,
+  onPress,
+}: TemplateCardProps): ReactElement {
   const { template } = label;
   const size = formatLabelSize(getTemplateSize(template));
   const sheetIds = listSheets([template])
@@ -35,7 +40,11 @@ export function TemplateCard({ label, paperSize, width, onPress }: TemplateCardP
   const isTab = template.kind === 'tab';
 
   return (
-    <PressableCard label={`${template.name}, ${size}, ${sheetNames}`} onPress={onPress} style={[styles.card, { width }]}>
+    <PressableCard
+      label={`${template.name}, ${size}, ${sheetNames}`}
+      onPress={onPress}
+      style={[styles.card, { width }]}
+    >
       <PreviewStage style={styles.stage}>
         <View aria-hidden>
           <LabelPreview

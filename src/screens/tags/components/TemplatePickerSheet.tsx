@@ -17,7 +17,11 @@ interface TemplatePickerSheetProps extends ModalControls {
 }
 
 /** Shows `content` in every template. */
-export function TemplatePickerSheet({ content, onSelect, ...controls }: TemplatePickerSheetProps): ReactElement {
+export function TemplatePickerSheet({
+  content,
+  onSelect,
+  ...controls
+}: TemplatePickerSheetProps): ReactElement {
   const width = useContentWidth() - 2 * EXTRA_PADDING;
   return (
     <BottomSheet {...controls} isTall title="Change template">

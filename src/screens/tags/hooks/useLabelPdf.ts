@@ -41,7 +41,10 @@ export function useLabelPdf(): LabelPdfControls {
   const abortController = useRef<AbortController>(null);
   useEffect(() => () => abortController.current?.abort(), []);
 
-  const createLabelPdf = async (job: PrintJob<TagLabel>, sheet: LabelSheet): Promise<LocalFile | null> => {
+  const createLabelPdf = async (
+    job: PrintJob<TagLabel>,
+    sheet: LabelSheet,
+  ): Promise<LocalFile | null> => {
     abortController.current = new AbortController();
     const { signal } = abortController.current;
     const abortion = rejectOnAbort(signal);
@@ -54,7 +57,13 @@ export function useLabelPdf(): LabelPdfControls {
     try {
       await reportProgress(0);
       const fonts = await waitUnlessAborted(loadPrintFonts(files));
-      const html = await buildLabelSheetHtml({ pages: job.pages, sheet, offset, fonts, onPageBuilt: reportProgress });
+      const html = await buildLabelSheetHtml({
+        pages: job.pages,
+        sheet,
+        offset,
+        fonts,
+        onPageBuilt: reportProgress,
+      });
       const paper = PAPER_SIZES[sheet.paperSize];
       return await waitUnlessAborted(
         createPdf({

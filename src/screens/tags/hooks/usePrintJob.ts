@@ -45,7 +45,9 @@ export function usePrintJob(queue: PrintQueue): PrintJobControls {
     const remainingCount = sumBy(groups, 'labelCount') - labels.length;
     const summary = `${formatCount(labels.length, 'label')} printed`;
     dispatch(recordTagPrint(uniq(labels.map(({ tagId }) => tagId)), labels.length));
-    toast.showSuccess(remainingCount > 0 ? `${summary}, ${formatNumber(remainingCount)} to go` : summary);
+    toast.showSuccess(
+      remainingCount > 0 ? `${summary}, ${formatNumber(remainingCount)} to go` : summary,
+    );
     if (remainingCount > 0) {
       queue.removePrintedLabels(labels);
     } else if (navigation.isFocused()) {

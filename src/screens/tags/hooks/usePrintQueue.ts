@@ -36,7 +36,8 @@ export function usePrintQueue(tagIds: readonly string[]): PrintQueue {
     () => groupLabelsBySheet(subtractPrintedCopies(labels, printedCounts), preferences),
     [labels, printedCounts, preferences],
   );
-  const group = groups.find(({ templates }) => templates.some(({ id }) => id === templateId)) ?? groups[0];
+  const group =
+    groups.find(({ templates }) => templates.some(({ id }) => id === templateId)) ?? groups[0];
   const jobs = useMemo(
     () => (group ? planPrintJobs(group.labels, group.sheet, firstLabelIndexes[group.key]) : []),
     [group, firstLabelIndexes],
@@ -57,7 +58,11 @@ export function usePrintQueue(tagIds: readonly string[]): PrintQueue {
     removePrintedLabels: printedLabels => {
       setFirstLabelIndex(0);
       setPrintedCounts(counts =>
-        mergeWith(countBy(printedLabels, 'tagId'), counts, (added = 0, earlier = 0) => added + earlier),
+        mergeWith(
+          countBy(printedLabels, 'tagId'),
+          counts,
+          (added = 0, earlier = 0) => added + earlier,
+        ),
       );
     },
   };

@@ -29,7 +29,10 @@ export function useSaveTags(form: TagForm, existingTag: Tag | undefined): SaveCo
   const isSaved = useRef(false);
 
   /** Removes the editor and the gallery, so that Back returns to where the user started. */
-  const replaceEditor = <Name extends RouteName>(name: Name, params: RootStackParamList[Name]): void =>
+  const replaceEditor = <Name extends RouteName>(
+    name: Name,
+    params: RootStackParamList[Name],
+  ): void =>
     navigation.dispatch(state => {
       const earlierRoutes = dropRightWhile(
         state.routes,

@@ -26,6 +26,7 @@ export function useSheetPreferences(): SheetPreferenceControls {
   );
   return {
     preferences,
-    chooseSheet: (templates, sheet) => setPreferences(addSheetPreference(preferences, templates, sheet)),
+    chooseSheet: (templates, sheet) =>
+      setPreferences(addSheetPreference(preferences, templates, sheet)),
   };
 }

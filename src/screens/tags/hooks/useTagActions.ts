@@ -25,7 +25,8 @@ export function useTagActions(
   const printedTags = tags.filter(({ state }) => state === 'printed');
   const archivedTags = tags.filter(({ state }) => state === 'archived');
   const countTags = ({ length }: readonly Tag[]): string => formatCount(length, 'tag');
-  const nameTags = (subset: readonly Tag[]): string => (tags.length === 1 ? 'tag' : countTags(subset));
+  const nameTags = (subset: readonly Tag[]): string =>
+    tags.length === 1 ? 'tag' : countTags(subset);
 
   const archiveTags = (): void => {
     dispatch(updateTags(printedTags, { state: 'archived' }));
@@ -69,7 +70,12 @@ export function useTagActions(
     sheetActions: [
       ...(printedTags.length > 0 ? [archiveAction] : []),
       ...(archivedTags.length > 0 ? [restoreAction] : []),
-      { label: `Delete ${nameTags(tags)}`, icon: 'trash', isDestructive: true, onPress: deleteTags },
+      {
+        label: `Delete ${nameTags(tags)}`,
+        icon: 'trash',
+        isDestructive: true,
+        onPress: deleteTags,
+      },
     ],
   };
 }

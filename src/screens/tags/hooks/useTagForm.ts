@@ -2,7 +2,12 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useMemo } from 'react';
 import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 import { listTagValues, tagFormSchema, type TagFormValues } from '../../../domain/tags/tagForm';
-import { buildTagLabel, PREVIEW_TAG_ID, type TagLabel, type TagValues } from '../../../domain/tags/tagLabel';
+import {
+  buildTagLabel,
+  PREVIEW_TAG_ID,
+  type TagLabel,
+  type TagValues,
+} from '../../../domain/tags/tagLabel';
 import { useAppSelector } from '../../../hooks/useAppStore';
 import { selectClasses } from '../../../store/selectors/school';
 import { selectBooksByIds, selectClassStudentNames } from '../../../store/selectors/tagSources';
@@ -33,9 +38,15 @@ export function useTagForm(defaultValues: TagFormValues): TagForm {
   );
   const labels = useMemo(() => {
     const booksById = new Map<string | null, Book>(books.map(book => [book.id, book]));
-    const classNamesById = new Map<string | null, string>(classes.map(({ id, name }) => [id, name]));
+    const classNamesById = new Map<string | null, string>(
+      classes.map(({ id, name }) => [id, name]),
+    );
     return tags.map(tag =>
-      buildTagLabel({ ...tag, id: PREVIEW_TAG_ID }, booksById.get(tag.targetId), classNamesById.get(tag.classId)),
+      buildTagLabel(
+        { ...tag, id: PREVIEW_TAG_ID },
+        booksById.get(tag.targetId),
+        classNamesById.get(tag.classId),
+      ),
     );
   }, [tags, books, classes]);
 
