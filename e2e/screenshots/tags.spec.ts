@@ -3,9 +3,10 @@ import { TEST_LOGINS } from '../../dev/seed/testLogins';
 import { PDF_ENDPOINT_PATH } from '../../dev/preview/protocol';
 import { LONG_NAME } from '../../test/labelBuilders';
 import { expect, test } from '../support/fixtures';
+import { openMenuItem, pressButton } from '../support/navigation';
 import { takeScreenshots } from '../support/screenshots';
 import { capturePrintedPdf } from '../support/systemDialogs';
-import { chooseOption, createClassWithBook, openMenuItem, pressButton, startBookLabel } from '../support/tags';
+import { chooseOption, createClassWithBook, startBookLabel } from '../support/tags';
 
 const NARROW_PHONE = { width: 320, height: 640 };
 
@@ -52,7 +53,10 @@ test('the tags of a school', async ({ openDevice }) => {
   const page = await openDevice(TEST_LOGINS.maya);
   await openMenuItem(page, 'Tags');
   await takeScreenshots(page, 'tags-list');
-  await page.getByRole('button', { name: /Printed$/ }).first().click();
+  await page
+    .getByRole('button', { name: /Printed$/ })
+    .first()
+    .click();
   await takeScreenshots(page, 'tags-detail');
   await captureSheet(page, 'More actions', 'tags-detail-actions');
   await pressButton(page, 'Back');

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { TestUser } from '../../dev/api/accounts';
 import type { Schemas } from '../../dev/api/ApiClient';
+import { openMenuItem, pressButton } from './navigation';
 
 const FIRST_NAMES = ['Amara', 'Ethan', 'Leo', 'Mei', 'Noah', 'Priya', 'Sofia'];
 const LAST_NAMES = ['Brooks', 'Marchetti', 'Okafor', 'Tanaka'];
@@ -24,23 +25,23 @@ export async function createClassWithBook(
     'students',
     STUDENT_NAMES.map(name => ({ name, classId })),
   );
-  return teacher.api.saveRecord('books', { title: "Charlotte's Web", author: 'E. B. White', isbn, classId });
-}
-
-export function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
+  return teacher.api.saveRecord('books', {
+    title: "Charlotte's Web",
+    author: 'E. B. White',
+    isbn,
+    classId,
+  });
 }
 
 /** Opens the select field whose name matches `fieldName` and chooses `optionName`. */
-export async function chooseOption(page: Page, fieldName: RegExp, optionName: string | RegExp): Promise<void> {
+export async function chooseOption(
+  page: Page,
+  fieldName: RegExp,
+  optionName: string | RegExp,
+): Promise<void> {
   await pressButton(page, fieldName);
   await page.getByRole('dialog').getByRole('radio', { name: optionName }).click();
   await page.getByRole('dialog').waitFor({ state: 'hidden' });
-}
-
-export async function openMenuItem(page: Page, name: string): Promise<void> {
-  await pressButton(page, 'Open menu');
-  await page.getByLabel(name, { exact: true }).last().click();
 }
 
 /** From a top-level screen, opens the editor with the Book label and Charlotte's Web. */

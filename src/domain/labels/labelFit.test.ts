@@ -16,7 +16,11 @@ describe('findFitProblem', () => {
 
     const problem = findFitProblem([label], getSheet('L7651'));
 
-    expect(problem).toMatchObject({ type: 'codeDoesNotFit', canUseQrCode: true, fittingSheet: { id: 'L7159' } });
+    expect(problem).toMatchObject({
+      type: 'codeDoesNotFit',
+      canUseQrCode: true,
+      fittingSheet: { id: 'L7159' },
+    });
   });
 
   it('reports a name for which a barcode leaves no line', () => {

@@ -1,6 +1,11 @@
 import { getSheet } from '../../../test/labelBuilders';
 import { getTagTemplate } from '../../constants/tagTemplates';
-import { addSheetPreference, getPreferredSheet, listSheetChoices, type SheetPreferences } from './sheetChoice';
+import {
+  addSheetPreference,
+  getPreferredSheet,
+  listSheetChoices,
+  type SheetPreferences,
+} from './sheetChoice';
 
 const LETTER_DEFAULTS: SheetPreferences = { paperSize: 'Letter', sheetIdsByTemplateId: {} };
 const bookLabel = getTagTemplate('book-label');

@@ -9,7 +9,10 @@ it.each([
 ])('names the PDF of the titles %j as %s', (titles, expected) => {
   const labels = titles.map(targetLabel => buildLabel('book-label', { targetLabel }));
 
-  const fileName = buildLabelFileName({ pages: [{ firstLabelIndex: 0, labels }], labelCount: labels.length });
+  const fileName = buildLabelFileName({
+    pages: [{ firstLabelIndex: 0, labels }],
+    labelCount: labels.length,
+  });
 
   expect(fileName).toBe(expected);
 });

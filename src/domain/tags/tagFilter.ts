@@ -3,6 +3,8 @@ import { getShortCode } from '../tagCode';
 import { normalizeSearchText } from '../text';
 
 const MINUTE_MS = 60_000;
+/** Any minute since 1970 subtracted from it leaves ten digits, which sort as text. */
+const MAX_MINUTE = 9_999_999_999;
 
 export interface TagFilter {
   query: string;
@@ -22,10 +24,8 @@ export const EMPTY_TAG_FILTER: TagFilter = {
 
 export interface TagIndexEntry {
   tag: Tag;
-  /** Starts with the student's name, so it also sorts a class set. */
   searchKey: string;
-  /** Ascending: the newest first, and archived tags after all others. */
-  sortRank: number;
+  sortKey: string;
 }
 
 export function buildTagSearchKey(tag: Tag): string {
@@ -34,15 +34,13 @@ export function buildTagSearchKey(tag: Tag): string {
   );
 }
 
+/** Sorts archived tags last, then the newest first, and one batch by student and title. */
 export function buildTagIndexEntry(tag: Tag): TagIndexEntry {
+  const searchKey = buildTagSearchKey(tag);
+  const stateRank = tag.state === 'archived' ? 1 : 0;
   // Whole minutes keep the tags of one batch together.
-  const createdMinute = Math.floor(Date.parse(tag.createdAt) / MINUTE_MS);
-  const sortRank = (tag.state === 'archived' ? Number.MAX_SAFE_INTEGER : 0) - createdMinute;
-  return { tag, searchKey: buildTagSearchKey(tag), sortRank };
-}
-
-export function compareTagIndexEntries(first: TagIndexEntry, second: TagIndexEntry): number {
-  return first.sortRank - second.sortRank || (first.searchKey < second.searchKey ? -1 : 1);
+  const ageRank = MAX_MINUTE - Math.floor(Date.parse(tag.createdAt) / MINUTE_MS);
+  return { tag, searchKey, sortKey: `${stateRank}${ageRank}${searchKey}${tag.id}` };
 }
 
 /** Checks every criterion except `query`. */

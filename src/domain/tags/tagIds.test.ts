@@ -6,13 +6,18 @@ function createIdSource(...ids: string[]): () => string {
 
 describe('createTagIdGenerator', () => {
   it('skips an id whose short code is taken', () => {
-    const createId = createTagIdGenerator(createIdSource('aaaaaaaa-1', 'bbbbbbbb-1'), id => id.startsWith('aaaaaaaa'));
+    const createId = createTagIdGenerator(createIdSource('aaaaaaaa-1', 'bbbbbbbb-1'), id =>
+      id.startsWith('aaaaaaaa'),
+    );
 
     expect(createId()).toBe('bbbbbbbb-1');
   });
 
   it('does not repeat a short code within a batch', () => {
-    const createId = createTagIdGenerator(createIdSource('aaaaaaaa-1', 'aaaaaaaa-2', 'bbbbbbbb-1'), () => false);
+    const createId = createTagIdGenerator(
+      createIdSource('aaaaaaaa-1', 'aaaaaaaa-2', 'bbbbbbbb-1'),
+      () => false,
+    );
 
     expect([createId(), createId()]).toEqual(['aaaaaaaa-1', 'bbbbbbbb-1']);
   });

@@ -17,7 +17,10 @@ describe('buildTagLabel', () => {
   it('prints the stored title and the short code once the book is deleted', () => {
     const { content } = buildTagLabel(tag, undefined, '4B');
 
-    expect(content).toMatchObject({ targetLabel: "Charlotte's Web", code: { payload: 'T-1a2b3c4d' } });
+    expect(content).toMatchObject({
+      targetLabel: "Charlotte's Web",
+      code: { payload: 'T-1a2b3c4d' },
+    });
   });
 });
 

@@ -6,7 +6,10 @@ import type { LocalFile } from '../../platform/FileStorage';
 import type { Tag } from '../../types/records';
 
 function openPrintSheet(tags: Tag[], selectedTags = tags): Promise<RenderedApp> {
-  return renderApp({ records: { tags }, route: ['PrintSheet', { tagIds: selectedTags.map(({ id }) => id) }] });
+  return renderApp({
+    records: { tags },
+    route: ['PrintSheet', { tagIds: selectedTags.map(({ id }) => id) }],
+  });
 }
 
 async function readServerState(app: RenderedApp) {
@@ -24,7 +27,10 @@ describe('printing', () => {
     await pressButton('Print');
 
     await screen.findByText('3 labels printed');
-    expect(await readServerState(app)).toEqual({ states: ['printed', 'printed'], labelCounts: [3] });
+    expect(await readServerState(app)).toEqual({
+      states: ['printed', 'printed'],
+      labelCounts: [3],
+    });
   });
 
   it('keeps drafts when the printer reports no outcome and the user denies it', async () => {
@@ -73,7 +79,9 @@ describe('printing', () => {
   });
 
   it('prints 600 labels as two jobs of whole sheets', async () => {
-    const app = await openPrintSheet([1, 2, 3].map(() => buildTag({ copies: 200, codeType: 'none' })));
+    const app = await openPrintSheet(
+      [1, 2, 3].map(() => buildTag({ copies: 200, codeType: 'none' })),
+    );
     await pressButton('Print 480 labels');
 
     await pressButton('Print');

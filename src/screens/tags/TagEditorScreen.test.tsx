@@ -1,11 +1,19 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { buildBook, buildClass, buildStudent, buildTag, USER_ID } from '../../../test/recordBuilders';
+import {
+  buildBook,
+  buildClass,
+  buildStudent,
+  buildTag,
+  USER_ID,
+} from '../../../test/recordBuilders';
 import { renderApp, type RenderedApp } from '../../../test/renderApp';
 import { chooseOption, pressButton, pressRadio } from '../../../test/userActions';
 import type { Tag } from '../../types/records';
 
 const classGroup = buildClass({ teacherIds: [USER_ID] });
-const students = ['Amara Okafor', 'Leo Marchetti'].map(name => buildStudent({ name, classId: classGroup.id }));
+const students = ['Amara Okafor', 'Leo Marchetti'].map(name =>
+  buildStudent({ name, classId: classGroup.id }),
+);
 const book = buildBook({ isbn: '9780064400558', classId: classGroup.id });
 const otherBook = buildBook({ title: 'Matilda' });
 const records = { classes: [classGroup], students, books: [book, otherBook] };
@@ -44,11 +52,16 @@ describe('a new tag', () => {
 
     const tags = await saveTags(app);
 
-    expect(tags).toMatchObject(students.map(({ name }) => ({ studentName: name, state: 'draft', codeValue: book.isbn })));
+    expect(tags).toMatchObject(
+      students.map(({ name }) => ({ studentName: name, state: 'draft', codeValue: book.isbn })),
+    );
   });
 
   it('is made for each selected book, with the class of that book', async () => {
-    const app = await renderApp({ records, route: ['TagEditor', { bookIds: [book.id, otherBook.id] }] });
+    const app = await renderApp({
+      records,
+      route: ['TagEditor', { bookIds: [book.id, otherBook.id] }],
+    });
 
     const tags = await saveTags(app);
 
@@ -67,7 +80,11 @@ describe('a new tag', () => {
 
     const [tag] = await saveTags(app);
 
-    expect(tag).toMatchObject({ targetLabel: 'Science', studentName: 'Zoë', codeValue: `T-${tag?.id.slice(0, 8)}` });
+    expect(tag).toMatchObject({
+      targetLabel: 'Science',
+      studentName: 'Zoë',
+      codeValue: `T-${tag?.id.slice(0, 8)}`,
+    });
   });
 
   it('is created once when Save is pressed twice', async () => {
@@ -102,7 +119,10 @@ describe('a new tag', () => {
   });
 
   it("offers a QR code when a barcode leaves no room for the student's name", async () => {
-    await renderApp({ records, route: ['TagEditor', { templateId: 'page-sticker', bookIds: [book.id] }] });
+    await renderApp({
+      records,
+      route: ['TagEditor', { templateId: 'page-sticker', bookIds: [book.id] }],
+    });
     await chooseOption(/^Student:/, 'Amara Okafor');
     await pressRadio('Barcode');
     await screen.findByText(/“Amara Okafor” won't print in full/);

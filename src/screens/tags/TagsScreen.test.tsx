@@ -101,7 +101,10 @@ describe('the tag detail', () => {
 
     await pressButton(/^Matilda/);
 
-    expect(app.getCurrentRoute()).toMatchObject({ name: 'BookDetail', params: { bookId: book.id } });
+    expect(app.getCurrentRoute()).toMatchObject({
+      name: 'BookDetail',
+      params: { bookId: book.id },
+    });
   });
 
   it('says so when another device deletes the tag', async () => {

@@ -1,10 +1,11 @@
 import { createSelector } from '@reduxjs/toolkit';
+import once from 'lodash/once';
+import sortBy from 'lodash/sortBy';
 import sum from 'lodash/sum';
 import { getShortCode } from '../../domain/tagCode';
 import {
   buildTagIndexEntry,
   buildTagSearchKey,
-  compareTagIndexEntries,
   matchesTagCriteria,
   type TagFilter,
   type TagIndexEntry,
@@ -14,6 +15,7 @@ import { matchesSearchTerms, splitSearchTerms } from '../../domain/text';
 import type { Book, ClassGroup, Tag } from '../../types/records';
 import { findRecord, getShardKey, type Table } from '../records/table';
 import type { RootState } from '../types';
+import { createSortedSelector } from './createSortedSelector';
 import { createShardedSelector, selectTable } from './records';
 
 const selectTagTable = (state: RootState): Table<Tag> => selectTable(state, 'tags');
@@ -26,15 +28,7 @@ function findLinkedRecord<T>(table: Table<T>, id: string | null): T | undefined 
 
 export const selectTagCount = createShardedSelector('tags', tags => tags.length, sum);
 
-const selectTagIndexShards = createShardedSelector(
-  'tags',
-  tags => tags.map(buildTagIndexEntry),
-  parts => parts,
-);
-
-const selectSortedTagIndex = createSelector(selectTagIndexShards, parts =>
-  parts.flat().sort(compareTagIndexEntries),
-);
+const selectSortedTagIndex = createSortedSelector('tags', buildTagIndexEntry);
 
 /** The index holds the stored title and code, which a later edit of the book makes outdated. */
 function getCurrentSearchKey({ tag, searchKey }: TagIndexEntry, books: Table<Book>): string {
@@ -45,21 +39,22 @@ function getCurrentSearchKey({ tag, searchKey }: TagIndexEntry, books: Table<Boo
   return isCurrent ? searchKey : buildTagSearchKey({ ...tag, ...getBookDerivedValues(tag, book) });
 }
 
-const selectSearchableTags = createSelector(
+/** Lazy: the keys are needed only once something is typed. */
+const selectSearchKeyGetter = createSelector(
   [selectSortedTagIndex, selectBookTable],
-  (entries, books) =>
-    entries.map(entry => ({ tag: entry.tag, searchKey: getCurrentSearchKey(entry, books) })),
+  (entries, books) => once(() => entries.map(entry => getCurrentSearchKey(entry, books))),
 );
 
 /** `filter` must keep its identity between renders. */
 export const selectTagsMatching = createSelector(
-  [selectSearchableTags, (_state: RootState, filter: TagFilter) => filter],
-  (entries, filter) => {
+  [selectSortedTagIndex, selectSearchKeyGetter, (_state: RootState, filter: TagFilter) => filter],
+  (entries, getSearchKeys, filter) => {
     const terms = splitSearchTerms(filter.query);
+    const searchKeys = terms.length > 0 ? getSearchKeys() : [];
     return entries
       .filter(
-        ({ tag, searchKey }) =>
-          matchesTagCriteria(tag, filter) && matchesSearchTerms(searchKey, terms),
+        ({ tag }, index) =>
+          matchesTagCriteria(tag, filter) && matchesSearchTerms(searchKeys[index] ?? '', terms),
       )
       .map(({ tag }) => tag);
   },
@@ -75,11 +70,10 @@ const selectTagShards = createShardedSelector(
 export const selectBookTags = createSelector(
   [selectTagShards, (_state: RootState, bookId: string) => bookId],
   (shards, bookId) =>
-    shards
-      .flatMap(tags => tags.filter(({ targetId }) => targetId === bookId))
-      .map(buildTagIndexEntry)
-      .sort(compareTagIndexEntries)
-      .map(({ tag }) => tag),
+    sortBy(
+      shards.flatMap(tags => tags.filter(({ targetId }) => targetId === bookId)),
+      tag => buildTagIndexEntry(tag).sortKey,
+    ),
 );
 
 /** Leaves out deleted tags. `tagIds` must keep its identity between renders. */
