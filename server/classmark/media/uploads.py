@@ -10,6 +10,7 @@ from classmark.core.database import Row
 from classmark.core.errors import ConflictError
 from classmark.core.services import Services
 from classmark.media.content import PDF, detect_file_type, measure_size_bytes, sanitize_file_name
+from classmark.media.images import prepare_image
 from classmark.media.models import MediaFile
 from classmark.media.object_store import ObjectStore
 from classmark.media.schemas import MediaDescription, MediaRecord, MediaUpload
@@ -64,6 +65,11 @@ async def store_upload(context: MemberContext, upload: MediaUpload) -> MediaReco
     description = upload.model_copy(
         update={"file_name": upload.file_name or upload.file.filename or ""}
     )
+    content = upload.file.file
+    file_type = detect_file_type(content, upload.kind)
+    if file_type is not PDF:
+        measure_size_bytes(content, file_type)
+        content = await prepare_image(content)
     return await store_media(
-        services, description, upload.file.file, school_id=member.school_id, owner_id=member.user_id
+        services, description, content, school_id=member.school_id, owner_id=member.user_id
     )

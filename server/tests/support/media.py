@@ -1,17 +1,27 @@
 import asyncio
+from io import BytesIO
 
 import boto3
 import pytest
 from moto.server import ThreadedMotoServer
+from PIL import Image
 from pydantic import HttpUrl, SecretStr
 
 from classmark.core.services import open_services
 
 BUCKET = "classmark"
 PDF = b"%PDF-1.7\n1 0 obj<</Type/Catalog>>endobj\n%%EOF\n"
-PNG = b"\x89PNG\r\n\x1a\n\x00\x00\x00\rIHDR"
-JPEG = b"\xff\xd8\xff\xe0\x00\x10JFIF\x00"
-WEBP = b"RIFF\x0a\x00\x00\x00WEBPVP8 "
+
+
+def encode_image(image_format, size=(4, 6), **options):
+    output = BytesIO()
+    Image.new("RGB", size, "indigo").save(output, image_format, **options)
+    return output.getvalue()
+
+
+PNG = encode_image("PNG")
+JPEG = encode_image("JPEG")
+WEBP = encode_image("WEBP")
 
 
 @pytest.fixture(scope="session")
