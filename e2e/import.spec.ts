@@ -1,5 +1,6 @@
-import { chooseImportFile, openImportScreen, openLibrary, POLISH_CSV } from './support/bookImport';
+import { chooseImportFile, openImportScreen, POLISH_CSV } from './support/bookImport';
 import { expect, test } from './support/fixtures';
+import { openMenuItem } from './support/navigation';
 import { captureSharedFile } from './support/systemDialogs';
 
 test('a list with unknown headers is mapped, imported and shown in the Library', async ({
@@ -43,7 +44,7 @@ test('an export keeps a formula as text, and importing it adds nothing', async (
 }) => {
   await admin.api.saveRecord('books', { title: '=1+1' });
   const page = await openDevice(admin);
-  await openLibrary(page);
+  await openMenuItem(page, 'Library');
   await page.getByRole('button', { name: 'Import or export' }).click();
 
   const { name, content } = await captureSharedFile(page, () =>

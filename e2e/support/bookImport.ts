@@ -1,17 +1,13 @@
 import type { Page } from '@playwright/test';
+import { openMenuItem } from './navigation';
 import { pickFile } from './systemDialogs';
 
 /** "Chłopi,Władysław Reymont" below a header, in Windows-1250, where ł is 0xB3. */
 export const POLISH_CSV = Buffer.from('title,author\nCh\xB3opi,W\xB3adys\xB3aw Reymont', 'latin1');
 
-export async function openLibrary(page: Page): Promise<void> {
-  await page.getByRole('button', { name: 'Open menu' }).click();
-  await page.getByRole('link', { name: 'Library' }).click();
-}
-
 /** The library must be empty. */
 export async function openImportScreen(page: Page): Promise<void> {
-  await openLibrary(page);
+  await openMenuItem(page, 'Library');
   await page.getByRole('button', { name: 'Import a list' }).click();
 }
 
