@@ -1,4 +1,4 @@
-import { buildBlankPlanValues, findNextSchoolDate, planFormSchema } from './planForm';
+import { buildBlankPlanValues, findNextSchoolDate, moveLesson, planFormSchema } from './planForm';
 
 const LESSON = { classId: 'a', subjectId: 'b', slotId: null, date: '2027-01-11', durationMin: 45 };
 const VALUES = { ...buildBlankPlanValues(LESSON), title: 'Fractions' };
@@ -13,6 +13,17 @@ describe('planFormSchema', () => {
     [{ classId: null }, false],
   ])('with %j is valid: %s', (changes, isValid) => {
     expect(planFormSchema.safeParse({ ...VALUES, ...changes }).success).toBe(isValid);
+  });
+});
+
+describe('moveLesson', () => {
+  it.each([
+    [{ date: '2027-01-18' }, 'period'],
+    [{ durationMin: 60 }, 'period'],
+    [{ date: '2027-01-12' }, null],
+    [{ classId: 'c' }, null],
+  ])('with %j sets slotId to %s', (changes, expected) => {
+    expect(moveLesson({ ...LESSON, slotId: 'period' }, changes).slotId).toBe(expected);
   });
 });
 

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { MAX_TITLE_LENGTH } from '../../constants/limits';
-import { addCalendarDays, type CalendarDate, listSchoolDates } from '../calendar';
+import { addCalendarDays, type CalendarDate, getWeekDay, listSchoolDates } from '../calendar';
 import { formatNumber } from '../text';
+import { SECTION_LABELS, type SectionField } from './planView';
 
 export const MIN_DURATION_MIN = 5;
 export const MAX_DURATION_MIN = 240;
@@ -41,19 +42,18 @@ const validLessonSchema = lessonValuesSchema.extend({
     .max(MAX_DURATION_MIN, DURATION_MESSAGE),
 });
 
-const richTextSchema = z
-  .string()
-  .max(
-    MAX_RICH_TEXT_LENGTH,
-    `Shorten this section: it holds ${formatNumber(MAX_RICH_TEXT_LENGTH)} characters, with formatting.`,
-  );
+function buildSectionSchema(field: SectionField): z.ZodString {
+  const limit = formatNumber(MAX_RICH_TEXT_LENGTH);
+  const message = `Shorten ${SECTION_LABELS[field]}: it holds ${limit} characters, with formatting.`;
+  return z.string().max(MAX_RICH_TEXT_LENGTH, message);
+}
 
 export const planFormSchema = z.object({
   title: z.string().trim().min(1, 'Give the plan a title.').max(MAX_TITLE_LENGTH),
   ...validLessonSchema.shape,
-  objectives: richTextSchema,
-  activities: richTextSchema,
-  assessment: richTextSchema,
+  objectives: buildSectionSchema('objectives'),
+  activities: buildSectionSchema('activities'),
+  assessment: buildSectionSchema('assessment'),
   bookIds: z.array(z.string()).max(MAX_BOOK_COUNT, `Link at most ${MAX_BOOK_COUNT} books.`),
 });
 
@@ -64,6 +64,16 @@ export const aiPlanFormSchema = validLessonSchema.extend({
 
 export function buildBlankPlanValues(lesson: LessonValues): PlanValues {
   return { ...lesson, title: '', objectives: '', activities: '', assessment: '', bookIds: [] };
+}
+
+/** Applies `changes`. The lesson keeps its period only on the same weekday, class and subject. */
+export function moveLesson<T extends LessonValues>(lesson: T, changes: Partial<T>): T {
+  const moved = { ...lesson, ...changes };
+  const isSamePeriod =
+    moved.classId === lesson.classId &&
+    moved.subjectId === lesson.subjectId &&
+    getWeekDay(moved.date) === getWeekDay(lesson.date);
+  return isSamePeriod ? moved : { ...moved, slotId: null };
 }
 
 /** Returns `today` if it is a school day, or else the next one. */

@@ -42,18 +42,18 @@ export function AiPlanScreen({ route }: ScreenProps<'AiPlan'>): ReactElement {
   );
   return (
     <Screen title={TITLE} footer={<Footer>{generateButton}</Footer>}>
-      <ScrollContent>
+      <ScrollContent key={aiPlan.rejectionCount}>
         {unavailabilityMessage && <Notice tone="warning" message={unavailabilityMessage} />}
         {failureMessage && <Notice tone="danger" message={failureMessage} />}
         {!unavailabilityMessage && !failureMessage && (
           <Notice
             icon="sparkles"
-            message="You get objectives, timed activities and books from your own library, as a draft to check and edit."
+            message="Get a draft with objectives, timed activities and books from your library."
           />
         )}
         <TextField
           label="Topic"
-          placeholder="The water cycle"
+          placeholder="What is the lesson about?"
           hint="Leave it empty and AI picks one for the grade."
           value={values.topic}
           error={errors.topic}
@@ -65,8 +65,8 @@ export function AiPlanScreen({ route }: ScreenProps<'AiPlan'>): ReactElement {
         <TextField
           multiline
           label="Notes"
-          placeholder="They already know evaporation. Include a hands-on task."
-          hint="Your class list is never sent, so leave pupils' names out here too."
+          placeholder="Optional: what they already know, or a kind of activity"
+          hint="The AI reads these notes, so leave out pupils' names."
           value={values.notes}
           maxLength={MAX_AI_NOTES_LENGTH}
           onChangeText={notes => changeValues({ notes })}

@@ -1,6 +1,12 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { buildSubject } from '../../../test/recordBuilders';
-import { buildMathsPlan, MATHS, pressButton, renderPlansApp, TODAY } from '../../../test/renderPlansApp';
+import {
+  buildMathsPlan,
+  MATHS,
+  pressButton,
+  renderPlansApp,
+  TODAY,
+} from '../../../test/renderPlansApp';
 import { addCalendarDays } from '../../domain/calendar';
 
 const ART = buildSubject({ name: 'Art' });
@@ -23,7 +29,9 @@ describe('Export Plans', () => {
     await waitFor(() => expect(app.platform.shareSheet.shareFile).toHaveBeenCalled());
     await app.setOffline(false);
 
-    await waitFor(() => expect(app.school.listRecords('events')).toMatchObject([{ type: 'plan_export' }]));
+    await waitFor(() =>
+      expect(app.school.listRecords('events')).toMatchObject([{ type: 'plan_export' }]),
+    );
   });
 
   it('counts only the chosen subjects', async () => {

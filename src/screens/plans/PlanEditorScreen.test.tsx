@@ -42,7 +42,9 @@ describe('Plan Editor', () => {
 
     await pressButton('Save draft');
 
-    expect(screen.getAllByText(/^(Give the plan a title|Choose a (class|subject))\.$/)).toHaveLength(3);
+    expect(
+      screen.getAllByText(/^(Give the plan a title|Choose a (class|subject))\.$/),
+    ).toHaveLength(3);
   });
 
   it('links a book from the library', async () => {
@@ -63,7 +65,9 @@ describe('Plan Editor', () => {
     await pressButton('Save draft');
     await app.synchronize();
 
-    expect(app.api.listRequests('PUT /plans')).toMatchObject([{ body: { changedFields: ['title'] } }]);
+    expect(app.api.listRequests('PUT /plans')).toMatchObject([
+      { body: { changedFields: ['title'] } },
+    ]);
   });
 
   it('keeps typed text and takes the other fields when a sync arrives', async () => {
@@ -109,7 +113,9 @@ describe('Plan Editor', () => {
     await pressButton('Save draft');
     await app.synchronize();
 
-    expect(app.school.listRecords('plans')).toMatchObject([{ title: 'Halves', objectives: '<p>Aim</p>' }]);
+    expect(app.school.listRecords('plans')).toMatchObject([
+      { title: 'Halves', objectives: '<p>Aim</p>' },
+    ]);
   });
 
   it('says so when an untouched plan is deleted', async () => {

@@ -28,7 +28,7 @@ export function PlanSectionScreen({ route, navigation }: ScreenProps<'PlanSectio
 
   return (
     <Screen
-      title={values.title.trim() || 'New Plan'}
+      title={values.title.trim() || 'New plan'}
       action={{ icon: 'checkmark', label: 'Done', onPress: () => navigation.goBack() }}
     >
       <View style={styles.sections}>

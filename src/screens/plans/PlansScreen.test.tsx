@@ -21,11 +21,17 @@ async function chooseAction(title: string, action: string | RegExp) {
 
 describe('Lesson Plans', () => {
   it('lists this week, then later weeks, then earlier ones', async () => {
-    await renderList([-7, 0, 7].map(days => buildMathsPlan({ date: addCalendarDays(TODAY, days) })));
+    await renderList(
+      [-7, 0, 7].map(days => buildMathsPlan({ date: addCalendarDays(TODAY, days) })),
+    );
 
     const headings = await screen.findAllByText(/^(This|Next|Last) week$/);
 
-    expect(headings.map(({ props }) => props.children)).toEqual(['This week', 'Next week', 'Last week']);
+    expect(headings.map(({ props }) => props.children)).toEqual([
+      'This week',
+      'Next week',
+      'Last week',
+    ]);
   });
 
   it('shows the AI requests that are left', async () => {
@@ -64,7 +70,9 @@ describe('Lesson Plans', () => {
   });
 
   it('duplicates a plan to the next week as a draft', async () => {
-    const { school } = await renderList([buildMathsPlan({ state: 'taught', objectives: '<p>Aim</p>' })]);
+    const { school } = await renderList([
+      buildMathsPlan({ state: 'taught', objectives: '<p>Aim</p>' }),
+    ]);
     await chooseAction('Fractions', /^Duplicate/);
 
     await pressButton('Create copy');

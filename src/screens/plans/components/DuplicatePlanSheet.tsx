@@ -7,7 +7,7 @@ import type { ModalControls } from '../../../components/overlays/AppModal';
 import { BottomSheet } from '../../../components/overlays/BottomSheet';
 import { spacing } from '../../../constants/theme';
 import { addCalendarDays, formatCalendarDate } from '../../../domain/calendar';
-import { planValuesSchema } from '../../../domain/plans/planForm';
+import { moveLesson, planValuesSchema } from '../../../domain/plans/planForm';
 import { useRecordActions } from '../../../hooks/useRecordActions';
 import { useToast } from '../../../hooks/useToast';
 import type { LessonPlan } from '../../../types/records';
@@ -28,7 +28,7 @@ export function DuplicatePlanSheet({ plan, ...controls }: DuplicatePlanSheetProp
       date,
       classId,
       subjectId: plan.subjectId,
-      slotId: classId === plan.classId ? plan.slotId : null,
+      slotId: moveLesson(plan, { date, classId }).slotId,
       aiGenerated: plan.aiGenerated,
       state: 'draft',
     });

@@ -35,10 +35,11 @@ export function EditablePlan({ target, notice }: EditablePlanProps): ReactElemen
   const isDeleted = Boolean(target.planId) && !plan;
   const hasContent =
     values.objectives || values.activities || values.assessment || values.bookIds[0];
+  const bodyError = errors.objectives ?? errors.bookIds ?? errors.activities ?? errors.assessment;
 
   if (isDeleted && !editor.hasChanges) {
     return (
-      <Screen title="Lesson Plan">
+      <Screen title="Lesson plan">
         <NotFoundState noun="plan" />
       </Screen>
     );
@@ -46,13 +47,13 @@ export function EditablePlan({ target, notice }: EditablePlanProps): ReactElemen
 
   return (
     <Screen
-      title={target.planId ? 'Edit Plan' : 'New Plan'}
+      title={target.planId ? 'Edit plan' : 'New plan'}
       action={
         plan && { icon: 'ellipsis-horizontal', label: 'More actions', onPress: actionSheet.open }
       }
       footer={<PlanEditorFooter state={plan?.state ?? 'draft'} onSave={editor.savePlan} />}
     >
-      <ScrollContent>
+      <ScrollContent key={editor.rejectionCount}>
         {plan && <PlanBadges plan={plan} />}
         {notice && <Notice tone="warning" message={NOTICE_MESSAGES[notice]} />}
         {isDeleted && (
@@ -61,6 +62,7 @@ export function EditablePlan({ target, notice }: EditablePlanProps): ReactElemen
             message="This plan was deleted on another device. Save to keep it as a new plan."
           />
         )}
+        {bodyError ? <Notice tone="danger" message={bodyError} /> : null}
         <TextField
           label="Title"
           placeholder="What is the lesson about?"
@@ -82,7 +84,6 @@ export function EditablePlan({ target, notice }: EditablePlanProps): ReactElemen
         )}
         <PlanBody
           values={values}
-          errors={errors}
           onEditSection={field => navigation.navigate('PlanSection', { target, field })}
           onChangeBooks={bookIds => changeValues({ bookIds })}
         />

@@ -59,7 +59,7 @@ export function GenerationProgress({ topic, step }: GenerationProgressProps): Re
         ))}
       </Card>
       <AppText variant="small" color="textMuted" isCentered>
-        You can leave this screen. The draft will appear in Lesson Plans.
+        If you leave, the draft appears in Lesson Plans.
       </AppText>
     </>
   );

@@ -16,7 +16,7 @@ import type { FieldErrors } from '../hooks/useLessonValidation';
 
 const DURATION_STEP_MIN = 5;
 /** Below this width, the date would be cut off beside the duration. */
-const MIN_TWO_COLUMN_WIDTH = 375;
+const MIN_TWO_COLUMN_WIDTH = 390;
 
 interface LessonFieldsProps {
   values: LessonValues;

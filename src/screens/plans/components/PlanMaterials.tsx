@@ -6,7 +6,6 @@ import { BookPickerSheet } from '../../../components/books/BookPickerSheet';
 import { IconButton } from '../../../components/common/IconButton';
 import { IconTile } from '../../../components/common/IconTile';
 import { ListRow } from '../../../components/common/ListRow';
-import { Notice } from '../../../components/common/Notice';
 import { RowGroup } from '../../../components/common/RowGroup';
 import { SectionHeader } from '../../../components/common/SectionHeader';
 import { useAppSelector } from '../../../hooks/useAppStore';
@@ -17,16 +16,11 @@ const COVER_WIDTH = 32;
 
 interface PlanMaterialsProps {
   bookIds: readonly string[];
-  error?: string;
   /** Without it, the list is read-only. */
   onChange?(bookIds: string[]): void;
 }
 
-export function PlanMaterials({
-  bookIds,
-  error,
-  onChange,
-}: PlanMaterialsProps): ReactElement | null {
+export function PlanMaterials({ bookIds, onChange }: PlanMaterialsProps): ReactElement | null {
   const picker = useDisclosure();
   const books = useAppSelector(
     state => bookIds.flatMap(id => selectRecord(state, 'books', id) ?? []),
@@ -41,7 +35,6 @@ export function PlanMaterials({
   return (
     <>
       <SectionHeader title="Materials" />
-      {error ? <Notice tone="danger" message={error} /> : null}
       <RowGroup>
         {books.map(book => (
           <ListRow

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { Card, PressableCard } from '../../../components/common/Card';
-import { Notice } from '../../../components/common/Notice';
 import { SectionHeader } from '../../../components/common/SectionHeader';
 import { spacing } from '../../../constants/theme';
 import { SECTION_LABELS, type SectionField } from '../../../domain/plans/planView';
@@ -13,12 +12,11 @@ import { RichTextView } from './RichTextView';
 interface PlanSectionProps {
   field: SectionField;
   html: string;
-  error?: string;
   /** Without it, the section is read-only. */
   onEdit?(field: SectionField): void;
 }
 
-export function PlanSection({ field, html, error, onEdit }: PlanSectionProps): ReactElement {
+export function PlanSection({ field, html, onEdit }: PlanSectionProps): ReactElement {
   const label = SECTION_LABELS[field];
   const text = extractPlainText(html);
   const placeholder = onEdit ? SECTION_PLACEHOLDERS[field] : 'Nothing written.';
@@ -35,7 +33,6 @@ export function PlanSection({ field, html, error, onEdit }: PlanSectionProps): R
         title={label}
         action={editSection && { label: text ? 'Edit' : 'Write', onPress: editSection }}
       />
-      {error ? <Notice tone="danger" message={error} /> : null}
       {editSection ? (
         <PressableCard
           label={`${label}: ${text || placeholder}`}

@@ -20,7 +20,7 @@ export function ReadOnlyPlan({ view }: { view: PlanView }): ReactElement {
   const duplicateSheet = useDisclosure();
   return (
     <Screen
-      title="Lesson Plan"
+      title="Lesson plan"
       action={{ icon: 'copy-outline', label: 'Duplicate', onPress: duplicateSheet.open }}
     >
       <ScrollContent>

@@ -1,6 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { aiPlanFormSchema, type LessonValues } from '../../../domain/plans/planForm';
+import { aiPlanFormSchema, type LessonValues, moveLesson } from '../../../domain/plans/planForm';
 import { useAppSelector } from '../../../hooks/useAppStore';
 import { useRecord } from '../../../hooks/useRecord';
 import { useUnsavedChangesGuard } from '../../../hooks/useUnsavedChangesGuard';
@@ -23,6 +23,7 @@ interface AiPlanValues extends LessonValues {
 interface AiPlan {
   values: AiPlanValues;
   errors: FieldErrors;
+  rejectionCount: number;
   quota: PlanQuota | null;
   /** Why no plan can be generated now. */
   unavailabilityMessage: string | null;
@@ -42,7 +43,7 @@ export function useAiPlan(params: RootStackParamList['AiPlan']): AiPlan {
     topic: params?.topic ?? '',
     notes: '',
   });
-  const { errors, validateValues } = useLessonValidation(aiPlanFormSchema, values);
+  const { errors, rejectionCount, validateValues } = useLessonValidation(aiPlanFormSchema, values);
   const { state, startGeneration, cancelGeneration } = usePlanGeneration();
   const error = state.status === 'failed' ? state.error : null;
   const quota = usePlanQuota(error);
@@ -67,11 +68,12 @@ export function useAiPlan(params: RootStackParamList['AiPlan']): AiPlan {
   return {
     values,
     errors,
+    rejectionCount,
     quota,
     unavailabilityMessage,
     failureMessage: hasFailure ? describeError(error) : null,
     step,
-    changeValues: changes => setValues(current => ({ ...current, ...changes })),
+    changeValues: changes => setValues(current => moveLesson(current, changes)),
     generatePlan() {
       const validValues = validateValues();
       if (validValues) {

@@ -12,6 +12,7 @@ const SAVE_MESSAGES = { draft: 'Draft saved', ready: 'Plan saved', taught: 'Plan
 
 export interface PlanEditor extends PlanValuesState {
   errors: FieldErrors;
+  rejectionCount: number;
   savePlan(state: LessonPlan['state']): void;
   /** Drops the unsaved changes without asking, and goes back. */
   closeEditor(): void;
@@ -25,7 +26,7 @@ export function usePlanEditor(target: PlanTarget): PlanEditor {
   const { createRecord, updateRecord, recordUsageEvent } = useRecordActions();
   const valuesState = usePlanValues(target);
   const { plan, values, hasChanges, discardChanges } = valuesState;
-  const { errors, validateValues } = useLessonValidation(planFormSchema, values);
+  const { errors, rejectionCount, validateValues } = useLessonValidation(planFormSchema, values);
   const allowLeaving = useUnsavedChangesGuard(hasChanges, discardChanges);
 
   const closeEditor = (): void => {
@@ -55,5 +56,5 @@ export function usePlanEditor(target: PlanTarget): PlanEditor {
     closeEditor();
   };
 
-  return { ...valuesState, errors, savePlan, closeEditor, switchToAiPlan };
+  return { ...valuesState, errors, rejectionCount, savePlan, closeEditor, switchToAiPlan };
 }

@@ -2,6 +2,7 @@ import isEmpty from 'lodash/isEmpty';
 import omit from 'lodash/omit';
 import {
   buildBlankPlanValues,
+  moveLesson,
   type PlanValues,
   planValuesSchema,
 } from '../../../domain/plans/planForm';
@@ -43,7 +44,7 @@ export function usePlanValues(target: PlanTarget): PlanValuesState {
   const discardChanges = (): void => setUnsavedPlans(omit(unsavedPlans, key));
 
   const changeValues = (newValues: Partial<PlanValues>): void => {
-    const changes = pickChangedValues(baseValues, { ...values, ...newValues });
+    const changes = pickChangedValues(baseValues, moveLesson(values, newValues));
     if (isEmpty(changes)) {
       discardChanges();
     } else {
