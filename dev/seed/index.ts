@@ -1,6 +1,7 @@
 import { seedBooks } from './books';
 import { seedClasses } from './classes';
 import { seedInvites } from './invites';
+import { seedPlans } from './plans';
 import { seedSchool, signUpAdminIfNew } from './school';
 import { seedStudents } from './students';
 import { seedSubjects } from './subjects';
@@ -20,5 +21,6 @@ export async function seedSchoolOnce(apiUrl: string): Promise<void> {
   const students = await seedStudents(staff, classes);
   const books = await seedBooks(staff, classes, subjects);
   await seedTags({ school, staff, classes, students, books });
-  await seedTimetable(staff, classes, subjects);
+  const timetable = await seedTimetable(staff, classes, subjects);
+  await seedPlans(staff, { timetable, subjects, books });
 }
