@@ -1,4 +1,5 @@
-import type { BookEntry } from './search';
+import type { Book } from '../../types/records';
+import { isMissingTitle } from './titles';
 
 /** The value of the class filter that stands for a teacher's own books. */
 export const OWN_CLASSES = 'ownClasses';
@@ -10,6 +11,7 @@ export interface BookFilters {
   subjectId: string | null;
   gradeLevel: string | null;
   isTagged: boolean | null;
+  isMissingTitleOnly: boolean;
 }
 
 export const EMPTY_BOOK_FILTERS: BookFilters = {
@@ -17,6 +19,7 @@ export const EMPTY_BOOK_FILTERS: BookFilters = {
   subjectId: null,
   gradeLevel: null,
   isTagged: null,
+  isMissingTitleOnly: false,
 };
 
 export interface TeacherScope {
@@ -26,42 +29,33 @@ export interface TeacherScope {
   bookIds: ReadonlySet<string>;
 }
 
-/** Applies every filter but the class. A filter that is off costs no pass over `entries`. */
-export function filterByDetails(
-  entries: readonly BookEntry[],
-  { subjectId, gradeLevel, isTagged }: BookFilters,
-  taggedIds: ReadonlySet<string>,
-): readonly BookEntry[] {
-  let matches = entries;
-  if (subjectId !== null) {
-    matches = matches.filter(({ book }) => book.subjectId === subjectId);
-  }
-  if (gradeLevel !== null) {
-    matches = matches.filter(({ book }) => book.gradeLevel === gradeLevel);
-  }
-  if (isTagged !== null) {
-    matches = matches.filter(({ book }) => taggedIds.has(book.id) === isTagged);
-  }
-  return matches;
+/** Applies every filter but the class. `taggedIds` may be null while its filter is off. */
+export function matchesDetails(
+  book: Book,
+  filters: BookFilters,
+  taggedIds: ReadonlySet<string> | null,
+): boolean {
+  return (
+    (filters.subjectId === null || book.subjectId === filters.subjectId) &&
+    (filters.gradeLevel === null || book.gradeLevel === filters.gradeLevel) &&
+    (filters.isTagged === null || taggedIds?.has(book.id) === filters.isTagged) &&
+    (!filters.isMissingTitleOnly || isMissingTitle(book))
+  );
 }
 
-export function filterByClass(
-  entries: readonly BookEntry[],
-  classId: string | null,
-): readonly BookEntry[] {
-  return classId === null ? entries : entries.filter(({ book }) => book.classId === classId);
-}
-
-/** Keeps the books of the teacher's classes or of no class, and those they added or tagged. */
-export function filterByTeacher(
-  entries: readonly BookEntry[],
-  { userId, classIds, bookIds }: TeacherScope,
-): readonly BookEntry[] {
-  return entries.filter(
-    ({ book }) =>
-      book.classId === null ||
-      book.createdBy === userId ||
-      classIds.has(book.classId) ||
-      bookIds.has(book.id),
+/** A teacher's own books are those of their classes or of none, and those they added or tagged. */
+export function matchesClass(
+  book: Book,
+  { classId }: BookFilters,
+  scope: TeacherScope | null,
+): boolean {
+  if (!scope) {
+    return classId === null || book.classId === classId;
+  }
+  return (
+    book.classId === null ||
+    book.createdBy === scope.userId ||
+    scope.classIds.has(book.classId) ||
+    scope.bookIds.has(book.id)
   );
 }

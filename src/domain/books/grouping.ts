@@ -1,3 +1,4 @@
+import { concatAll } from '../../utils/concatAll';
 import { compareNames } from '../text';
 import type { BookEntry } from './search';
 
@@ -22,22 +23,11 @@ export function formatGrade(gradeLevel: string): string {
 }
 
 /** Orders the groups by title, with the books that have no value for `field` last. */
-export function groupBooks(
-  entries: readonly BookEntry[],
+export function buildBookGroups(
+  entriesByValue: ReadonlyMap<string | null, readonly BookEntry[]>,
   field: BookGroupField,
   namesById: ReadonlyMap<string, string>,
 ): BookGroup[] {
-  // A plain loop takes a third of the time of lodash's groupBy without a JIT compiler.
-  const entriesByValue = new Map<string | null, BookEntry[]>();
-  entries.forEach(entry => {
-    const groupEntries = entriesByValue.get(entry.book[field]);
-    if (groupEntries) {
-      groupEntries.push(entry);
-    } else {
-      entriesByValue.set(entry.book[field], [entry]);
-    }
-  });
-
   const getTitle = (value: string | null): string => {
     const title = value && (field === 'gradeLevel' ? formatGrade(value) : namesById.get(value));
     return title || UNASSIGNED_TITLES[field];
@@ -48,10 +38,10 @@ export function groupBooks(
         Number(first === null) - Number(second === null) ||
         compareNames(getTitle(first), getTitle(second)),
     )
-    .map(([value, groupEntries]) => ({
+    .map(([value, entries]) => ({
       key: `${field}:${value}`,
       title: getTitle(value),
-      entries: groupEntries,
+      entries,
     }));
 }
 
@@ -62,8 +52,7 @@ export function flattenGroups(
   groups: readonly BookGroup[],
   collapsedKeys: readonly string[],
 ): BookListItem[] {
-  const sections = groups.flatMap(group =>
-    collapsedKeys.includes(group.key) ? [group] : [group, group.entries],
+  return concatAll<BookListItem>(
+    groups.flatMap(group => [[group], collapsedKeys.includes(group.key) ? [] : group.entries]),
   );
-  return new Array<BookListItem>().concat(...sections);
 }

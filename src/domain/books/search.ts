@@ -1,48 +1,44 @@
 import type { Book } from '../../types/records';
 import { compactIsbn, parseIsbn } from '../isbn';
-import { matchesSearchTerms, normalizeSearchText, splitSearchTerms } from '../text';
-import { buildSortKey, type BookSortOrder } from './sortKeys';
+import { normalizeSearchText, splitSearchTerms } from '../text';
 
 // A short number, as in "1984", is part of a title and would match many ISBNs by chance.
-const ISBN_FRAGMENT_PATTERN = /^(97\d*|\d{5,})$/;
+const ISBN_FRAGMENT_PATTERN = /^(97\d*|\d{5,}X?)$/;
 
-/** A book with the keys that searching and sorting need, computed once. */
+/** A book with its search text, normalised once. */
 export interface BookEntry {
   book: Book;
+  /** The title, the author and then the ISBN. */
   searchKey: string;
-  sortKey: string;
+  isbnOffset: number;
 }
 
-export function buildBookEntry(book: Book, order: BookSortOrder): BookEntry {
-  return {
-    book,
-    searchKey: normalizeSearchText(`${book.title} ${book.author ?? ''}`),
-    sortKey: buildSortKey(book, order),
-  };
+export type BookSearch = (entries: readonly BookEntry[]) => readonly BookEntry[];
+
+export function buildBookEntry(book: Book): BookEntry {
+  const isbn = book.isbn ?? '';
+  const searchKey = normalizeSearchText(`${book.title} ${book.author ?? ''} ${isbn}`);
+  return { book, searchKey, isbnOffset: searchKey.length - isbn.length };
 }
 
-function parseIsbnFragment(query: string): string | undefined {
+function filterByTerm(entries: readonly BookEntry[], term: string): readonly BookEntry[] {
+  return entries.filter(({ searchKey, isbnOffset }) => {
+    const index = searchKey.indexOf(term);
+    return index >= 0 && index < isbnOffset;
+  });
+}
+
+/** The search finds every word of `query` in the title or author, or its digits in the ISBN. */
+export function createBookSearch(query: string): BookSearch {
   const digits = compactIsbn(query);
-  return parseIsbn(query).isbn ?? (ISBN_FRAGMENT_PATTERN.test(digits) ? digits : undefined);
-}
-
-/** Keeps the entries whose title and author hold every word of `query`, or whose ISBN holds it. */
-export function searchBooks(entries: readonly BookEntry[], query: string): readonly BookEntry[] {
-  const terms = splitSearchTerms(query);
-  const isbnFragment = parseIsbnFragment(query);
-  if (isbnFragment) {
-    // The first ten digits of an ISBN-13 can parse as a different ISBN-10, so both are tried.
-    const digits = compactIsbn(query);
-    return entries.filter(
-      ({ book, searchKey }) =>
-        book.isbn?.includes(digits) ||
-        book.isbn === isbnFragment ||
-        matchesSearchTerms(searchKey, terms),
-    );
+  if (!ISBN_FRAGMENT_PATTERN.test(digits)) {
+    const terms = splitSearchTerms(query);
+    return entries => terms.reduce(filterByTerm, entries);
   }
-  // One pass per term is faster than one pass for all, as each leaves fewer entries to scan.
-  return terms.reduce(
-    (matches, term) => matches.filter(entry => entry.searchKey.includes(term)),
-    entries,
-  );
+  // An ISBN-10 is stored as its ISBN-13. Other digits may be a title, such as "1914-1918".
+  const alternative = parseIsbn(query).isbn ?? query.trim();
+  return entries =>
+    entries.filter(
+      ({ searchKey }) => searchKey.includes(digits) || searchKey.includes(alternative),
+    );
 }

@@ -27,7 +27,7 @@ export function BookDetailScreen({ navigation, route }: ScreenProps<'BookDetail'
   const refreshControl = useRefreshControl();
   const { pickCover } = useCoverPicker();
   const addCopies = useAddCopies();
-  const confirmDeletion = useBookDeletion();
+  const confirmDeletion = useBookDeletion(() => navigation.goBack());
 
   if (!book) {
     return (
@@ -42,11 +42,6 @@ export function BookDetailScreen({ navigation, route }: ScreenProps<'BookDetail'
   const acceptCopies = (count: number): void => {
     addCopies(book, count);
     navigation.setParams({ copiesToAdd: undefined });
-  };
-  const deleteBook = async (): Promise<void> => {
-    if (await confirmDeletion([book])) {
-      navigation.goBack();
-    }
   };
 
   return (
@@ -89,7 +84,12 @@ export function BookDetailScreen({ navigation, route }: ScreenProps<'BookDetail'
         actions={[
           { label: 'Add a copy', icon: 'copy', onPress: () => acceptCopies(1) },
           { label: 'Choose a cover picture', icon: 'image', onPress: () => pickCover(book) },
-          { label: 'Delete book', icon: 'trash', isDestructive: true, onPress: deleteBook },
+          {
+            label: 'Delete book',
+            icon: 'trash',
+            isDestructive: true,
+            onPress: () => confirmDeletion([book]),
+          },
         ]}
       />
     </Screen>

@@ -96,9 +96,17 @@ describe('browsing', () => {
     await renderLibrary({ role: 'teacher' });
     searchFor('holes');
 
-    fireEvent.press(await screen.findByRole('button', { name: 'Show all' }));
+    fireEvent.press(await screen.findByRole('button', { name: 'Show the whole school' }));
 
     await waitFor(() => expect(getListedTitles()).toEqual(['Holes']));
+  });
+
+  it("counts the rest of the school's matches above a teacher's own", async () => {
+    await renderLibrary({ role: 'teacher' });
+
+    searchFor('ol');
+
+    expect(await screen.findByText('1 match elsewhere in the school.')).toBeOnTheScreen();
   });
 
   it('collapses a group', async () => {

@@ -28,6 +28,8 @@ export function LibraryScreen({ navigation, route }: ScreenProps<'Library'>): Re
   const isSelecting = selection.selectedIds !== null;
   const selectedCount = selection.selectedIds?.size ?? 0;
   const hasSelection = selectedCount > 0;
+  // On a small phone the floating button would cover that state's own button.
+  const hasNoMatches = hasBooks && library.results.entries.length === 0;
 
   const openScanner = (): void => navigation.navigate('Scanner');
   const openImport = (): void => navigation.navigate('ImportBooks');
@@ -90,7 +92,7 @@ export function LibraryScreen({ navigation, route }: ScreenProps<'Library'>): Re
           />
         </ScrollContent>
       )}
-      {!isSelecting && (
+      {!isSelecting && !hasNoMatches && (
         <FloatingButton label="Add book" onPress={() => navigation.navigate('BookEditor')} />
       )}
       <MoveBooksSheet isOpen={moveSheet.isOpen} onClose={moveSheet.close} onMove={moveSelected} />

@@ -1,19 +1,26 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import isEqual from 'lodash/isEqual';
 import sum from 'lodash/sum';
-import { buildBookEntry, searchBooks, type BookEntry } from '../../domain/books/search';
-import type { BookSortOrder } from '../../domain/books/sortKeys';
+import { buildBookEntry, createBookSearch, type BookEntry } from '../../domain/books/search';
+import { buildSortKey, type BookSortOrder } from '../../domain/books/sortKeys';
 import type { Book } from '../../types/records';
+import { concatAll } from '../../utils/concatAll';
 import type { RootState } from '../types';
 import { createSortedSelector } from './createSortedSelector';
-import { createShardedSelector } from './records';
+import { createShardedSelector, selectRecord } from './records';
 
 export const selectBookCount = createShardedSelector('books', books => books.length, sum);
+
+/** Creates a function that returns the same set until the ids change, not on every tag edit. */
+export function createIdSetBuilder(): (parts: string[][]) => ReadonlySet<string> {
+  return lruMemoize((parts: string[][]) => new Set(concatAll(parts)), isEqual);
+}
 
 /** A book is tagged when at least one of its tags is printed. */
 export const selectTaggedBookIds = createShardedSelector(
   'tags',
   tags => tags.flatMap(tag => (tag.state === 'printed' && tag.targetId ? [tag.targetId] : [])),
-  (parts): ReadonlySet<string> => new Set(parts.flat()),
+  createIdSetBuilder(),
 );
 
 /** Deleting a book archives its printed tags, so every tagged id names a book that exists. */
@@ -33,22 +40,35 @@ export function selectBookByIsbn(state: RootState, isbn: string): Book | undefin
     ?.get(isbn);
 }
 
-const SORTED_SELECTORS: Record<BookSortOrder, (state: RootState) => readonly BookEntry[]> = {
-  title: createSortedSelector('books', book => buildBookEntry(book, 'title')),
-  author: createSortedSelector('books', book => buildBookEntry(book, 'author')),
-  newest: createSortedSelector('books', book => buildBookEntry(book, 'newest')),
+/** Finds the book that has `isbn`, unless it is the one with `bookId`. */
+export function selectDuplicateBook(
+  state: RootState,
+  isbn: string | null | undefined,
+  bookId: string | undefined,
+): Book | undefined {
+  const match = isbn ? selectBookByIsbn(state, isbn) : undefined;
+  return match?.id === selectRecord(state, 'books', bookId)?.id ? undefined : match;
+}
+
+type BookChunks = readonly (readonly BookEntry[])[];
+
+function createBookChunksSelector(order: BookSortOrder): (state: RootState) => BookChunks {
+  return createSortedSelector('books', book => buildSortKey(book, order), buildBookEntry);
+}
+
+const CHUNK_SELECTORS = {
+  title: createBookChunksSelector('title'),
+  author: createBookChunksSelector('author'),
+  newest: createBookChunksSelector('newest'),
 };
 
-export function selectSortedBookEntries(
-  state: RootState,
-  order: BookSortOrder,
-): readonly BookEntry[] {
-  return SORTED_SELECTORS[order](state);
+export function selectBookChunks(state: RootState, order: BookSortOrder): BookChunks {
+  return CHUNK_SELECTORS[order](state);
 }
 
 export const selectBooksMatching = createSelector(
-  [SORTED_SELECTORS.title, (_state: RootState, query: string) => query],
-  (entries, query) => searchBooks(entries, query).map(({ book }) => book),
+  [CHUNK_SELECTORS.title, (_state: RootState, query: string) => query],
+  (chunks, query) => createBookSearch(query)(concatAll(chunks)).map(({ book }) => book),
   // The default would keep the result of every query typed until the next edit.
   { memoize: lruMemoize, argsMemoize: lruMemoize },
 );

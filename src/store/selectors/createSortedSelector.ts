@@ -1,64 +1,79 @@
+import chunk from 'lodash/chunk';
 import difference from 'lodash/difference';
-import sortedIndexBy from 'lodash/sortedIndexBy';
+import groupBy from 'lodash/groupBy';
+import sortedIndex from 'lodash/sortedIndex';
 import type { PulledResourceName, RecordTypes } from '../../types/records';
+import { concatAll } from '../../utils/concatAll';
+import { memoizeByIdentity } from '../../utils/memoizeByIdentity';
 import type { RootState } from '../types';
 import { createShardedSelector } from './records';
 
-/** Past this many changed entries, sorting again is faster than moving each one. */
-const MAX_SPLICE_COUNT = 1000;
+const MAX_CHUNK_SIZE = 256;
 
-interface Sortable {
-  /** Must be unique. */
+interface SortItem<T> {
+  record: T;
   sortKey: string;
 }
 
-function compareSortKeys(first: Sortable, second: Sortable): number {
-  return first.sortKey < second.sortKey ? -1 : 1;
+function sortIntoChunks<T>(items: SortItem<T>[]): SortItem<T>[][] {
+  items.sort((first, second) => (first.sortKey < second.sortKey ? -1 : 1));
+  const chunkCount = Math.ceil(items.length / MAX_CHUNK_SIZE);
+  return chunk(items, Math.ceil(items.length / chunkCount));
 }
 
-function spliceSorted<Entry extends Sortable>(
-  sorted: readonly Entry[],
-  removed: readonly Entry[],
-  added: readonly Entry[],
-): Entry[] {
-  const entries = sorted.slice();
-  removed.forEach(entry => entries.splice(sortedIndexBy(entries, entry, 'sortKey'), 1));
-  added.forEach(entry => entries.splice(sortedIndexBy(entries, entry, 'sortKey'), 0, entry));
-  return entries;
+/** A chunk that neither gains nor loses an item keeps its identity. */
+function updateChunks<T>(
+  chunks: SortItem<T>[][],
+  removed: SortItem<T>[],
+  added: SortItem<T>[],
+): SortItem<T>[][] {
+  if (chunks.length === 0) {
+    return sortIntoChunks(added);
+  }
+  const upperBounds = chunks.slice(0, -1).map(items => items.at(-1)?.sortKey);
+  const findChunkIndex = (item: SortItem<T>): number => sortedIndex(upperBounds, item.sortKey);
+  const removedByChunk = groupBy(removed, findChunkIndex);
+  const addedByChunk = groupBy(added, findChunkIndex);
+
+  return chunks.flatMap((items, index) => {
+    const removedItems = removedByChunk[index] ?? [];
+    const addedItems = addedByChunk[index] ?? [];
+    return removedItems.length + addedItems.length === 0
+      ? [items]
+      : sortIntoChunks([...difference(items, removedItems), ...addedItems]);
+  });
 }
 
 /**
- * Creates a selector for one entry per record, ordered by `sortKey`. After an edit it builds
- * only the changed record's entry and moves it to its index by binary search.
+ * Creates a selector for one entry per record, in order and split into chunks. An edit replaces
+ * at most two chunks, so work that is memoised per chunk is not repeated for the others.
+ * `buildSortKey` must return a different key for each record.
  */
-export function createSortedSelector<R extends PulledResourceName, Entry extends Sortable>(
+export function createSortedSelector<R extends PulledResourceName, Entry extends object>(
   resource: R,
+  buildSortKey: (record: RecordTypes[R]) => string,
   buildEntry: (record: RecordTypes[R]) => Entry,
-): (state: RootState) => readonly Entry[] {
-  const entriesByRecord = new WeakMap<RecordTypes[R], Entry>();
-  let lastParts: Entry[][] = [];
-  let sorted: readonly Entry[] = [];
-
-  const getEntry = (record: RecordTypes[R]): Entry => {
-    const entry = entriesByRecord.get(record) ?? buildEntry(record);
-    entriesByRecord.set(record, entry);
-    return entry;
-  };
+): (state: RootState) => readonly (readonly Entry[])[] {
+  type Item = SortItem<RecordTypes[R]>;
+  const getItem = memoizeByIdentity((record: RecordTypes[R]) => ({
+    record,
+    sortKey: buildSortKey(record),
+  }));
+  // Built after sorting, entries lie in memory in the order of a scan, which is then far faster.
+  const getEntry = memoizeByIdentity((item: Item) => buildEntry(item.record));
+  const getEntries = memoizeByIdentity((items: Item[]) => items.map(getEntry));
+  let lastParts: Item[][] = [];
+  let chunks: Item[][] = [];
 
   return createShardedSelector(
     resource,
-    records => records.map(getEntry),
+    records => records.map(getItem),
     parts => {
-      const oldEntries = difference(lastParts, parts).flat();
-      const newEntries = difference(parts, lastParts).flat();
-      const removed = difference(oldEntries, newEntries);
-      const added = difference(newEntries, oldEntries);
-      sorted =
-        removed.length + added.length > MAX_SPLICE_COUNT
-          ? parts.flat().sort(compareSortKeys)
-          : spliceSorted(sorted, removed, added);
+      const oldItems = concatAll(difference(lastParts, parts));
+      const newItems = concatAll(difference(parts, lastParts));
+      chunks = updateChunks(chunks, difference(oldItems, newItems), difference(newItems, oldItems));
       lastParts = parts;
-      return sorted;
+      return chunks.map(getEntries);
     },
   );
 }

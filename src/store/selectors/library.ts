@@ -1,25 +1,27 @@
 /** What the Library screen reads. Each selector is cheap after an edit, even at 50,000 books. */
 
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
 import compact from 'lodash/compact';
 import groupBy from 'lodash/groupBy';
+import mapValues from 'lodash/mapValues';
 import sum from 'lodash/sum';
+import sumBy from 'lodash/sumBy';
 import uniq from 'lodash/uniq';
+import { OWN_CLASSES, type BookFilters, type TeacherScope } from '../../domain/books/filters';
+import { buildBookGroups, type BookGroup, type BookGroupField } from '../../domain/books/grouping';
 import {
-  filterByClass,
-  filterByDetails,
-  filterByTeacher,
-  OWN_CLASSES,
-  type BookFilters,
-  type TeacherScope,
-} from '../../domain/books/filters';
-import { groupBooks, type BookGroup, type BookGroupField } from '../../domain/books/grouping';
-import { searchBooks, type BookEntry } from '../../domain/books/search';
+  mergeGroups,
+  partitionBooks,
+  searchPartition,
+  type PartitionRules,
+} from '../../domain/books/partition';
+import { createBookSearch, type BookEntry } from '../../domain/books/search';
 import type { BookSortOrder } from '../../domain/books/sortKeys';
 import { isMissingTitle } from '../../domain/books/titles';
 import { compareNames } from '../../domain/text';
+import { concatAll } from '../../utils/concatAll';
 import type { RootState } from '../types';
-import { selectSortedBookEntries, selectTaggedBookIds } from './books';
+import { createIdSetBuilder, selectBookChunks, selectTaggedBookIds } from './books';
 import { createShardedSelector } from './records';
 import { selectClasses, selectSubjects } from './school';
 import { selectWorkspace } from './session';
@@ -29,7 +31,6 @@ export interface LibraryCriteria {
   filters: BookFilters;
   sortOrder: BookSortOrder;
   groupField: BookGroupField | null;
-  isMissingTitleOnly: boolean;
 }
 
 export interface LibraryResults {
@@ -49,7 +50,7 @@ export const selectMissingTitleCount = createShardedSelector(
 export const selectBookGradeLevels = createShardedSelector(
   'books',
   books => compact(uniq(books.map(book => book.gradeLevel))),
-  parts => uniq(parts.flat()).sort(compareNames),
+  parts => uniq(concatAll(parts)).sort(compareNames),
 );
 
 function selectUserId(state: RootState): string {
@@ -62,18 +63,40 @@ export const selectOwnClassIds = createSelector(
     new Set(classes.filter(item => item.teacherIds.includes(userId)).map(item => item.id)),
 );
 
-const selectTagsByCreator = createShardedSelector(
+const selectTargetIdsByCreator = createShardedSelector(
   'tags',
-  tags => groupBy(tags, tag => tag.createdBy),
+  tags => mapValues(groupBy(tags, 'createdBy'), group => compact(group.map(tag => tag.targetId))),
   parts => parts,
 );
 
+const buildOwnTargetIds = createIdSetBuilder();
+
+const selectOwnTargetIds = createSelector(
+  [selectTargetIdsByCreator, selectUserId],
+  (parts, userId) => buildOwnTargetIds(parts.map(idsByCreator => idsByCreator[userId] ?? [])),
+);
+
 const selectTeacherScope = createSelector(
-  [selectUserId, selectOwnClassIds, selectTagsByCreator],
-  (userId, classIds, parts): TeacherScope => {
-    const tags = parts.flatMap(tagsByCreator => tagsByCreator[userId] ?? []);
-    return { userId, classIds, bookIds: new Set(compact(tags.map(tag => tag.targetId))) };
-  },
+  [selectUserId, selectOwnClassIds, selectOwnTargetIds],
+  (userId, classIds, bookIds): TeacherScope => ({ userId, classIds, bookIds }),
+);
+
+const selectPartitionRules = createSelector(
+  [
+    (_state: RootState, { filters }: LibraryCriteria) => filters,
+    (_state: RootState, { groupField }: LibraryCriteria) => groupField,
+    (state: RootState, { filters }: LibraryCriteria) =>
+      filters.classId === OWN_CLASSES ? selectTeacherScope(state) : null,
+    (state: RootState, { filters }: LibraryCriteria) =>
+      filters.isTagged === null ? null : selectTaggedBookIds(state),
+  ],
+  (filters, groupField, teacherScope, taggedIds): PartitionRules => ({
+    filters,
+    groupField,
+    teacherScope,
+    taggedIds,
+  }),
+  { memoize: lruMemoize },
 );
 
 const selectGroupNames = createSelector(
@@ -81,29 +104,28 @@ const selectGroupNames = createSelector(
   (classes, subjects) => new Map([...classes, ...subjects].map(({ id, name }) => [id, name])),
 );
 
-/** `criteria` must keep its identity between calls for the results to be reused. */
+// Memoised per chunk: an edit repeats both steps for one chunk, and a keystroke only the search.
+const getPartition = weakMapMemoize(partitionBooks);
+const getMatches = weakMapMemoize(searchPartition);
+const getSearch = lruMemoize(createBookSearch);
+
+/** `criteria` and its `filters` must keep their identity between calls for work to be reused. */
 export const selectLibraryResults = createSelector(
   [
-    (_state: RootState, criteria: LibraryCriteria) => criteria,
-    (state: RootState, { sortOrder }: LibraryCriteria) => selectSortedBookEntries(state, sortOrder),
-    (state: RootState, { filters }: LibraryCriteria) =>
-      filters.classId === OWN_CLASSES ? selectTeacherScope(state) : null,
-    selectTaggedBookIds,
+    (state: RootState, { sortOrder }: LibraryCriteria) => selectBookChunks(state, sortOrder),
+    (_state: RootState, { query }: LibraryCriteria) => getSearch(query),
+    selectPartitionRules,
     selectGroupNames,
   ],
-  (criteria, sorted, teacherScope, taggedIds, groupNames): LibraryResults => {
-    const { query, filters, groupField, isMissingTitleOnly } = criteria;
-    const candidates = isMissingTitleOnly
-      ? sorted.filter(({ book }) => isMissingTitle(book))
-      : sorted;
-    const matches = filterByDetails(searchBooks(candidates, query), filters, taggedIds);
-    const entries = teacherScope
-      ? filterByTeacher(matches, teacherScope)
-      : filterByClass(matches, filters.classId);
+  (chunks, search, rules, groupNames): LibraryResults => {
+    const partitions = chunks.map(entries => getMatches(getPartition(entries, rules), search));
+    const entriesByValue = mergeGroups(partitions);
+    const groups =
+      rules.groupField && buildBookGroups(entriesByValue, rules.groupField, groupNames);
     return {
-      entries,
-      groups: groupField && groupBooks(entries, groupField, groupNames),
-      otherClassCount: matches.length - entries.length,
+      entries: concatAll(groups?.map(group => group.entries) ?? [...entriesByValue.values()]),
+      groups,
+      otherClassCount: sumBy(partitions, partition => partition.otherClassEntries.length),
     };
   },
 );

@@ -8,7 +8,10 @@ import { useRecord } from '../../../hooks/useRecord';
 import { createThemedStyles } from '../../../hooks/useTheme';
 import type { Book } from '../../../types/records';
 
+const LONG_VALUE_LENGTH = 8;
+
 function Fact({ label, value }: { label: string; value?: string | null }): ReactElement {
+  const variant = value && value.length > LONG_VALUE_LENGTH ? 'smallStrong' : 'section';
   return (
     <View
       accessible
@@ -16,7 +19,7 @@ function Fact({ label, value }: { label: string; value?: string | null }): React
       aria-label={`${label}: ${value ?? 'none'}`}
       style={useStyles().fact}
     >
-      <AppText variant="section" color={value ? 'text' : 'textMuted'} isCentered numberOfLines={2}>
+      <AppText variant={variant} color={value ? 'text' : 'textMuted'} isCentered>
         {value ?? '–'}
       </AppText>
       <AppText variant="caption" color="textMuted" isCentered>
@@ -64,7 +67,7 @@ export function BookFacts({ book }: { book: Book }): ReactElement {
 const useStyles = createThemedStyles(({ colors }) => ({
   card: { padding: 0 },
   facts: { flexDirection: 'row', paddingVertical: spacing.md },
-  fact: { flex: 1, justifyContent: 'center', paddingHorizontal: spacing.xs },
+  fact: { flex: 1, justifyContent: 'flex-end', paddingHorizontal: spacing.xs },
   divider: { width: 1, backgroundColor: colors.border },
   row: {
     gap: spacing.xs,

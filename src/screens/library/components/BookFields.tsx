@@ -5,6 +5,7 @@ import { ClassField, SubjectField } from '../../../components/forms/SchoolFields
 import { StepperField } from '../../../components/forms/StepperField';
 import { FormTextField } from '../../../components/forms/TextField';
 import { MAX_BOOK_COPIES } from '../../../constants/limits';
+import { isMissingTitle } from '../../../domain/books/titles';
 import type { BookFormState } from '../hooks/useBookForm';
 
 /** Every field of a book but its ISBN. */
@@ -20,6 +21,7 @@ export function BookFields({ state }: { state: BookFormState }): ReactElement {
         control={control}
         name="title"
         label="Title"
+        autoFocus={state.initialBook && isMissingTitle(state.initialBook)}
         autoCapitalize="words"
         returnKeyType="next"
         submitBehavior="submit"

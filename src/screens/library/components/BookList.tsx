@@ -3,7 +3,6 @@ import type { FlashListRef } from '@shopify/flash-list';
 import xor from 'lodash/xor';
 import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { ContentList } from '../../../components/layout/ContentList';
-import { NoResultsState } from '../../../components/states/NoResultsState';
 import { flattenGroups, type BookListItem } from '../../../domain/books/grouping';
 import { isMissingTitle } from '../../../domain/books/titles';
 import type { Book } from '../../../types/records';
@@ -11,7 +10,8 @@ import type { BookSelection } from '../hooks/useBookSelection';
 import type { LibraryState } from '../hooks/useLibrary';
 import { BookRow } from './BookRow';
 import { GroupHeading } from './GroupHeading';
-import { LibraryNotices } from './LibraryNotices';
+import { LibraryNotice } from './LibraryNotice';
+import { NoMatchesState } from './NoMatchesState';
 
 interface BookListProps {
   library: LibraryState;
@@ -72,10 +72,8 @@ export function BookList({ library, selection }: BookListProps): ReactElement {
       keyExtractor={getItemKey}
       getItemType={getItemType}
       hasFloatingButton={!selection.selectedIds}
-      ListHeaderComponent={<LibraryNotices library={library} />}
-      ListEmptyComponent={
-        <NoResultsState noun="books" query={criteria.query} onClear={library.clearFilters} />
-      }
+      ListHeaderComponent={<LibraryNotice library={library} />}
+      ListEmptyComponent={<NoMatchesState library={library} />}
     />
   );
 }

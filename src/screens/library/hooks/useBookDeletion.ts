@@ -6,8 +6,11 @@ import { useToast } from '../../../hooks/useToast';
 import { deleteBooks, selectBookDependents } from '../../../store/records/bookActions';
 import type { Book } from '../../../types/records';
 
-/** Returns a function that asks first, and resolves with whether the books were deleted. */
-export function useBookDeletion(): (books: readonly Book[]) => Promise<boolean> {
+/**
+ * Returns a function that asks and then deletes. `onDeleted` runs before the next render, so a
+ * screen that closes itself never shows its not-found state.
+ */
+export function useBookDeletion(onDeleted: () => void): (books: readonly Book[]) => Promise<void> {
   const store = useAppStore();
   const confirm = useConfirm();
   const { showSuccess } = useToast();
@@ -23,8 +26,8 @@ export function useBookDeletion(): (books: readonly Book[]) => Promise<boolean> 
     });
     if (isConfirmed) {
       store.dispatch(deleteBooks(books));
+      onDeleted();
       showSuccess(onlyBook ? 'Book deleted' : `${bookCount} deleted`);
     }
-    return isConfirmed;
   };
 }

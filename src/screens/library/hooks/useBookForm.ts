@@ -12,7 +12,7 @@ import {
 import { isUntitled } from '../../../domain/books/titles';
 import { useAppSelector, useAppStore } from '../../../hooks/useAppStore';
 import type { BookDetails } from '../../../services/isbnRequests';
-import { selectBookByIsbn } from '../../../store/selectors/books';
+import { selectDuplicateBook } from '../../../store/selectors/books';
 import { selectRecord } from '../../../store/selectors/records';
 import type { Book } from '../../../types/records';
 import { useIsbnLookup, type LookupStatus } from './useIsbnLookup';
@@ -37,8 +37,7 @@ export function useBookForm(book: Book | undefined, initialIsbn?: string): BookF
     defaultValues: buildBookFormInput(initialBook, initialIsbn),
   });
   const isbn = parseCompleteIsbn(useWatch({ control: form.control, name: 'isbn' }));
-  const match = useAppSelector(state => (isbn ? selectBookByIsbn(state, isbn) : undefined));
-  const duplicate = match?.id === book?.id ? undefined : match;
+  const duplicate = useAppSelector(state => selectDuplicateBook(state, isbn, book?.id));
   const lastDetails = useRef<BookDetails | null>(null);
 
   // What the lookup of a previous ISBN filled in is replaced; what the user typed is not.

@@ -7,7 +7,7 @@ import { useRecordActions } from '../../../hooks/useRecordActions';
 import { usePlatform } from '../../../hooks/useServices';
 import { useToast } from '../../../hooks/useToast';
 import { useUnsavedChangesGuard } from '../../../hooks/useUnsavedChangesGuard';
-import { selectBookByIsbn } from '../../../store/selectors/books';
+import { selectDuplicateBook } from '../../../store/selectors/books';
 import type { Book } from '../../../types/records';
 import { pickChangedValues } from '../../../utils/pickChangedValues';
 import type { BookFormState } from './useBookForm';
@@ -29,8 +29,7 @@ export function useBookSubmission({ form, initialBook }: BookFormState): BookSub
 
   const findDuplicate = (): Book | undefined => {
     const { isbn } = parseIsbn(form.getValues('isbn'));
-    const match = isbn ? selectBookByIsbn(store.getState(), isbn) : undefined;
-    return match?.id === initialBook?.id ? undefined : match;
+    return selectDuplicateBook(store.getState(), isbn, initialBook?.id);
   };
 
   const openDuplicate = ({ id }: Book): void => {

@@ -11,7 +11,7 @@ import type { Book } from '../../../types/records';
 import { useBookDeletion } from './useBookDeletion';
 import type { BookSelection } from './useBookSelection';
 
-/** Each book is a stored outbox entry, and a longer outbox slows every later edit until it is sent. */
+/** Each book is an outbox entry, and a long outbox slows every later edit until it is sent. */
 const MAX_BULK_BOOK_COUNT = 2000;
 
 interface BulkActions {
@@ -26,7 +26,7 @@ export function useBulkActions({ selectedIds, endSelection }: BookSelection): Bu
   const store = useAppStore();
   const { updateRecords } = useRecordActions();
   const { showSuccess, showError } = useToast();
-  const confirmDeletion = useBookDeletion();
+  const confirmDeletion = useBookDeletion(endSelection);
   const moveSheet = useDisclosure();
 
   // A selected book may have been deleted on another device since.
@@ -57,8 +57,8 @@ export function useBulkActions({ selectedIds, endSelection }: BookSelection): Bu
   };
 
   const deleteSelected = async (): Promise<void> => {
-    if (checkLimit() && (await confirmDeletion(getSelectedBooks()))) {
-      endSelection();
+    if (checkLimit()) {
+      await confirmDeletion(getSelectedBooks());
     }
   };
 

@@ -1,4 +1,4 @@
-import { useDeferredValue, useEffect, useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { z } from 'zod';
 import { EMPTY_BOOK_FILTERS, OWN_CLASSES, type BookFilters } from '../../../domain/books/filters';
 import { BOOK_GROUP_FIELDS } from '../../../domain/books/grouping';
@@ -32,8 +32,8 @@ export interface LibraryState {
   setQuery(query: string): void;
   changeFilters(changes: Partial<BookFilters>): void;
   clearFilters(): void;
+  restoreDefaultFilters(): void;
   setArrangement(arrangement: Arrangement): void;
-  setIsMissingTitleOnly(isMissingTitleOnly: boolean): void;
 }
 
 /** `isTagged` comes from a school-wide count, so it opens the list on the whole school. */
@@ -43,45 +43,32 @@ export function useLibrary(isTagged: boolean | undefined): LibraryState {
   );
   const missingTitleCount = useAppSelector(selectMissingTitleCount);
   const [query, setQuery] = useState('');
-  const [filters, setFilters] = useState<BookFilters>({
+  const defaultFilters = {
     ...EMPTY_BOOK_FILTERS,
-    classId: startsOnOwnClasses && isTagged === undefined ? OWN_CLASSES : null,
-    isTagged: isTagged ?? null,
-  });
-  const [isMissingTitleOnly, setIsMissingTitleOnly] = useState(false);
+    classId: startsOnOwnClasses ? OWN_CLASSES : null,
+  };
+  const [filters, setFilters] = useState<BookFilters>(
+    isTagged === undefined ? defaultFilters : { ...EMPTY_BOOK_FILTERS, isTagged },
+  );
   const [arrangement = DEFAULT_ARRANGEMENT, setArrangement] = useLocalValue(
     'libraryArrangement',
     arrangementSchema,
   );
 
-  useEffect(() => {
-    if (isTagged !== undefined) {
-      setFilters({ ...EMPTY_BOOK_FILTERS, isTagged });
-    }
-  }, [isTagged]);
-  if (isMissingTitleOnly && missingTitleCount === 0) {
-    setIsMissingTitleOnly(false);
+  if (filters.isMissingTitleOnly && missingTitleCount === 0) {
+    setFilters(defaultFilters);
   }
 
   const deferredQuery = useDeferredValue(query);
   const criteria = useMemo(
-    () => ({
-      ...arrangement,
-      query: deferredQuery,
-      filters: isMissingTitleOnly ? EMPTY_BOOK_FILTERS : filters,
-      isMissingTitleOnly,
-    }),
-    [arrangement, deferredQuery, filters, isMissingTitleOnly],
+    () => ({ ...arrangement, query: deferredQuery, filters }),
+    [arrangement, deferredQuery, filters],
   );
   const results = useAppSelector(state => selectLibraryResults(state, criteria));
 
-  const changeFilters = (changes: Partial<BookFilters>): void => {
-    setFilters({ ...criteria.filters, ...changes });
-    setIsMissingTitleOnly(false);
-  };
   const clearFilters = (): void => {
     setQuery('');
-    changeFilters(EMPTY_BOOK_FILTERS);
+    setFilters(EMPTY_BOOK_FILTERS);
   };
 
   return {
@@ -90,9 +77,9 @@ export function useLibrary(isTagged: boolean | undefined): LibraryState {
     results,
     missingTitleCount,
     setQuery,
-    changeFilters,
+    changeFilters: changes => setFilters({ ...filters, ...changes }),
     clearFilters,
+    restoreDefaultFilters: () => setFilters(defaultFilters),
     setArrangement,
-    setIsMissingTitleOnly,
   };
 }

@@ -1,0 +1,14 @@
+/** Caches the result for each argument object for as long as that object lives. */
+export function memoizeByIdentity<Key extends object, Result extends object>(
+  compute: (key: Key) => Result,
+): (key: Key) => Result {
+  const results = new WeakMap<Key, Result>();
+  return key => {
+    let result = results.get(key);
+    if (!result) {
+      result = compute(key);
+      results.set(key, result);
+    }
+    return result;
+  };
+}
