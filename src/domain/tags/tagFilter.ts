@@ -25,7 +25,6 @@ export const EMPTY_TAG_FILTER: TagFilter = {
 export interface TagIndexEntry {
   tag: Tag;
   searchKey: string;
-  sortKey: string;
 }
 
 export function buildTagSearchKey(tag: Tag): string {
@@ -34,13 +33,16 @@ export function buildTagSearchKey(tag: Tag): string {
   );
 }
 
-/** Sorts archived tags last, then the newest first, and one batch by student and title. */
 export function buildTagIndexEntry(tag: Tag): TagIndexEntry {
-  const searchKey = buildTagSearchKey(tag);
+  return { tag, searchKey: buildTagSearchKey(tag) };
+}
+
+/** Sorts archived tags last, then the newest first, and one batch by student and title. */
+export function buildTagSortKey(tag: Tag): string {
   const stateRank = tag.state === 'archived' ? 1 : 0;
   // Whole minutes keep the tags of one batch together.
   const ageRank = MAX_MINUTE - Math.floor(Date.parse(tag.createdAt) / MINUTE_MS);
-  return { tag, searchKey, sortKey: `${stateRank}${ageRank}${searchKey}${tag.id}` };
+  return `${stateRank}${ageRank}${buildTagSearchKey(tag)}${tag.id}`;
 }
 
 /** Checks every criterion except `query`. */

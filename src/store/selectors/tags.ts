@@ -6,6 +6,7 @@ import { getShortCode } from '../../domain/tagCode';
 import {
   buildTagIndexEntry,
   buildTagSearchKey,
+  buildTagSortKey,
   matchesTagCriteria,
   type TagFilter,
   type TagIndexEntry,
@@ -13,6 +14,7 @@ import {
 import { buildTagLabel, getBookDerivedValues, type TagLabel } from '../../domain/tags/tagLabel';
 import { matchesSearchTerms, splitSearchTerms } from '../../domain/text';
 import type { Book, ClassGroup, Tag } from '../../types/records';
+import { concatAll } from '../../utils/concatAll';
 import { findRecord, getShardKey, type Table } from '../records/table';
 import type { RootState } from '../types';
 import { createSortedSelector } from './createSortedSelector';
@@ -28,7 +30,8 @@ function findLinkedRecord<T>(table: Table<T>, id: string | null): T | undefined 
 
 export const selectTagCount = createShardedSelector('tags', tags => tags.length, sum);
 
-const selectSortedTagIndex = createSortedSelector('tags', buildTagIndexEntry);
+const selectTagChunks = createSortedSelector('tags', buildTagSortKey, buildTagIndexEntry);
+const selectSortedTagIndex = createSelector(selectTagChunks, chunks => concatAll(chunks));
 
 /** The index holds the stored title and code, which a later edit of the book makes outdated. */
 function getCurrentSearchKey({ tag, searchKey }: TagIndexEntry, books: Table<Book>): string {
@@ -72,7 +75,7 @@ export const selectBookTags = createSelector(
   (shards, bookId) =>
     sortBy(
       shards.flatMap(tags => tags.filter(({ targetId }) => targetId === bookId)),
-      tag => buildTagIndexEntry(tag).sortKey,
+      buildTagSortKey,
     ),
 );
 
