@@ -28,8 +28,8 @@ export function describeBookDeletion({ draftTags, printedTags, plans }: BookDepe
   return [
     draftTags.length > 0 && `${describeTags(draftTags, 'draft tag')} will be deleted.`,
     printedTags.length > 0 && `${describeTags(printedTags, 'printed tag')} will be archived.`,
-    plans.length > 0 && `${formatCount(plans.length, 'plan')}${planNames} will lose the link.`,
-    "This deletes for the whole school and can't be undone.",
+    plans.length > 0 && `${formatCount(plans.length, 'plan')}${planNames} will be unlinked.`,
+    "This affects the whole school and can't be undone.",
   ]
     .filter(Boolean)
     .join('\n\n');

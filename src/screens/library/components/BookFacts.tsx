@@ -38,7 +38,7 @@ export function BookFacts({ book }: { book: Book }): ReactElement {
       <View style={styles.facts}>
         <Fact label="Class" value={classGroup?.name} />
         <View style={styles.divider} />
-        <Fact label="Grade" value={book.gradeLevel} />
+        <Fact label="Grade" value={book.gradeLevel?.replace(/^grade\s+/i, '')} />
         <View style={styles.divider} />
         <Fact label="Copies" value={formatNumber(book.copies)} />
       </View>

@@ -16,7 +16,7 @@ export function NoMatchesState({ library }: { library: LibraryState }): ReactEle
     <EmptyState
       icon="school"
       title={filters.classId === OWN_CLASSES ? 'None in your classes' : 'None in this class'}
-      message={`The rest of the school has ${formatCount(otherClassCount, 'matching book')}.`}
+      message={`${formatCount(otherClassCount, 'book matches', 'books match')} elsewhere in the school.`}
       action={{
         label: 'Show the whole school',
         onPress: () => library.changeFilters({ classId: null }),
