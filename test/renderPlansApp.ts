@@ -1,4 +1,3 @@
-import { screen, userEvent } from '@testing-library/react-native';
 import { toCalendarDate } from '../src/domain/calendar';
 import type { LessonPlan } from '../src/types/records';
 import { buildClass, buildPlan, buildSubject } from './recordBuilders';
@@ -27,8 +26,4 @@ export function renderPlansApp({ records, ...options }: RenderAppOptions): Promi
     records: { classes: [CLASS_4B], subjects: [MATHS], ...records },
     ...options,
   });
-}
-
-export async function pressButton(name: string | RegExp): Promise<void> {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }

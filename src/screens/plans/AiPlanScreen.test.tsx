@@ -1,7 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { times } from 'lodash';
 import { buildEvent } from '../../../test/recordBuilders';
-import { LESSON, pressButton, renderPlansApp } from '../../../test/renderPlansApp';
+import { LESSON, renderPlansApp } from '../../../test/renderPlansApp';
+import { pressButton } from '../../../test/userActions';
 
 const GENERATE_REQUEST = 'POST /plans/generate';
 

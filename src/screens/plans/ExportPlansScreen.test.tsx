@@ -1,12 +1,7 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { buildSubject } from '../../../test/recordBuilders';
-import {
-  buildMathsPlan,
-  MATHS,
-  pressButton,
-  renderPlansApp,
-  TODAY,
-} from '../../../test/renderPlansApp';
+import { buildMathsPlan, MATHS, renderPlansApp, TODAY } from '../../../test/renderPlansApp';
+import { pressButton, pressRadio } from '../../../test/userActions';
 import { addCalendarDays } from '../../domain/calendar';
 
 const ART = buildSubject({ name: 'Art' });
@@ -47,7 +42,7 @@ describe('Export Plans', () => {
   it('disables the button for a week without plans', async () => {
     await renderExport();
 
-    await userEvent.press(screen.getByRole('radio', { name: 'Next week' }));
+    await pressRadio('Next week');
 
     expect(screen.getByRole('button', { name: 'Export 0 plans' })).toBeDisabled();
   });

@@ -1,6 +1,7 @@
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { buildBook } from '../../../test/recordBuilders';
-import { buildMathsPlan, LESSON, pressButton, renderPlansApp } from '../../../test/renderPlansApp';
+import { buildMathsPlan, LESSON, renderPlansApp } from '../../../test/renderPlansApp';
+import { pressButton } from '../../../test/userActions';
 import type { LessonPlan } from '../../types/records';
 
 async function renderEditor(overrides: Partial<LessonPlan> = {}) {

@@ -1,12 +1,7 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildClass, buildMember } from '../../../test/recordBuilders';
-import {
-  buildMathsPlan,
-  CLASS_4B,
-  pressButton,
-  renderPlansApp,
-  TODAY,
-} from '../../../test/renderPlansApp';
+import { buildMathsPlan, CLASS_4B, renderPlansApp, TODAY } from '../../../test/renderPlansApp';
+import { pressButton, pressRadio } from '../../../test/userActions';
 import { addCalendarDays } from '../../domain/calendar';
 import type { LessonPlan } from '../../types/records';
 
@@ -54,7 +49,7 @@ describe('Lesson Plans', () => {
     await renderPlansApp({ route: ['Plans'], records: { plans, classes: [CLASS_4B, otherClass] } });
     await pressButton('Class: All classes');
 
-    await userEvent.press(await screen.findByRole('radio', { name: '3A' }));
+    await pressRadio('3A');
 
     await waitFor(() => expect(screen.queryByText('Fractions')).not.toBeOnTheScreen());
     expect(screen.getByText('Shapes')).toBeOnTheScreen();

@@ -10,9 +10,9 @@ import { findRecord } from '../records/table';
 import type { RootState } from '../types';
 import { createListSelector, selectTable } from './records';
 import { selectSchool } from './session';
+import { selectEntries } from './timetable';
 
 const selectPlans = createListSelector('plans');
-const selectUnorderedEntries = createListSelector('entries');
 const selectPlansByDate = createSelector(selectPlans, plans => groupBy(plans, plan => plan.date));
 
 /** Every plan that the user can read, in teaching order. */
@@ -53,7 +53,7 @@ function buildLessonKey({ teacherId, classId, subjectId }: TimetableEntry): stri
 
 /** Returns a lookup whose identity changes with the plans and the timetable. */
 export const selectPeriodPlanFinder = createSelector(
-  [selectPlansByDate, selectUnorderedEntries, (state: RootState) => selectTable(state, 'slots')],
+  [selectPlansByDate, selectEntries, (state: RootState) => selectTable(state, 'slots')],
   (plansByDate, entries, slots) => {
     const entriesByLesson = groupBy(entries, buildLessonKey);
     return (period: Period): LessonPlan | undefined => {

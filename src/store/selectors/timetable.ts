@@ -20,7 +20,7 @@ function compareSlots(first: TimeSlot, second: TimeSlot): number {
 /** In order of day and time. */
 export const selectSlots = createListSelector('slots', compareSlots);
 
-const selectEntries = createListSelector('entries');
+export const selectEntries = createListSelector('entries');
 
 /** Returns a function that resolves an entry's references, or null while one is not pulled yet. */
 const selectLessonResolver = createSelector(
