@@ -23,7 +23,7 @@ export function WorkspaceSetupScreen(): ReactElement {
     <AuthLayout
       title="Set up your school"
       subtitle="Start a new one as its administrator, or join your colleagues."
-      link={{ prompt: `Signed in as ${email}.`, label: 'Sign out', onPress: confirmSignOut }}
+      link={{ prompt: `Signed in as ${email}`, label: 'Sign out', onPress: confirmSignOut }}
     >
       <SegmentedControl<SetupMode>
         label="School"

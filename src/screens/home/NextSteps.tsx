@@ -9,11 +9,13 @@ import type { SetupChecklist } from './useSetupChecklist';
 
 export function NextSteps({ checklist }: { checklist: SetupChecklist }): ReactElement {
   const navigation = useNavigation();
+  // In a running school, other people did most steps long ago.
+  const steps = checklist.steps.filter(step => checklist.isNewSchool || !step.isDone);
   return (
     <>
       <SectionHeader title="Next steps" action={{ label: 'Hide', onPress: checklist.dismiss }} />
       <RowGroup>
-        {checklist.steps.map(({ title, hint, icon, accent, route, isDone }) =>
+        {steps.map(({ title, hint, icon, accent, route, isDone }) =>
           isDone ? (
             <ListRow
               key={route}

@@ -5,22 +5,8 @@ import { radii, spacing } from '../../constants/theme';
 import { createThemedStyles } from '../../hooks/useTheme';
 import type { FieldChange } from './describeChange';
 
-/** A longer value gets a row of its own. */
-const MAX_COLUMN_TEXT_LENGTH = 24;
-
-function FieldValue({ label, value }: FieldChange): ReactElement {
-  const styles = useStyles();
-  return (
-    <View style={value.length > MAX_COLUMN_TEXT_LENGTH ? styles.row : styles.column}>
-      <AppText variant="caption" color="textMuted">
-        {label}
-      </AppText>
-      <AppText selectable>{value}</AppText>
-    </View>
-  );
-}
-
 export function FieldChangeList({ fields }: { fields: readonly FieldChange[] }): ReactElement {
+  const styles = useStyles();
   const values = fields.flatMap(({ label, value, keptValue }) =>
     keptValue === undefined
       ? [{ label, value }]
@@ -29,10 +15,16 @@ export function FieldChangeList({ fields }: { fields: readonly FieldChange[] }):
           { label: `${label} (theirs)`, value: keptValue },
         ],
   );
+
   return (
-    <View style={useStyles().list}>
-      {values.map(field => (
-        <FieldValue key={field.label} {...field} />
+    <View style={styles.list}>
+      {values.map(({ label, value }) => (
+        <View key={label} style={styles.field}>
+          <AppText variant="caption" color="textMuted">
+            {label}
+          </AppText>
+          <AppText selectable>{value}</AppText>
+        </View>
       ))}
     </View>
   );
@@ -47,6 +39,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.field,
     backgroundColor: colors.background,
   },
-  row: { width: '100%' },
-  column: { width: '50%', paddingRight: spacing.sm },
+  // Two short values share a row, and a longer one takes its own.
+  field: { minWidth: '50%', maxWidth: '100%', paddingRight: spacing.sm },
 }));

@@ -38,7 +38,11 @@ function renderRow({ item: row }: { item: Row }): ReactElement {
     case 'failure':
       return <FailureCard failure={row.mutation} />;
     case 'waitingHeader':
-      return <SectionHeader title="Waiting to sync" detail={formatCount(row.count, 'change')} />;
+      return (
+        <View style={styles.waitingHeader}>
+          <SectionHeader title="Waiting to sync" detail={formatCount(row.count, 'change')} />
+        </View>
+      );
     case 'waiting':
       return (
         <Card>
@@ -81,4 +85,5 @@ export function SyncStatusScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   header: { gap: spacing.lg, paddingTop: spacing.lg, paddingBottom: spacing.sm },
+  waitingHeader: { paddingTop: spacing.sm },
 });

@@ -5,6 +5,8 @@ import castArray from 'lodash/castArray';
 import { getTagTemplate } from '../../constants/tagTemplates';
 import { formatCalendarDate, formatWeekDay } from '../../domain/calendar';
 import { parseRichTextBlocks } from '../../domain/plans/richTextBlocks';
+import { ROLE_LABELS } from '../../domain/roles';
+import { CODE_TYPE_NAMES, TARGET_TYPE_NAMES } from '../../domain/tags/tagNames';
 import { selectRecord } from '../../store/selectors/records';
 import type { RootState } from '../../store/types';
 import type { PulledResourceName } from '../../types/records';
@@ -25,6 +27,10 @@ function formatRichText(html: string): string {
     .join('\n');
 }
 
+function createNameFormatter(names: Record<string, string>): (value: string) => string {
+  return value => names[value] ?? value;
+}
+
 function formatDate(date: string): string {
   return formatCalendarDate(date, 'EEE d MMM yyyy');
 }
@@ -37,7 +43,7 @@ export const FIELD_FORMATS: Readonly<Record<string, FieldFormat>> = {
   targetLabel: { label: 'Text' },
   author: { label: 'Author' },
   isbn: { label: 'ISBN' },
-  targetType: { label: 'For', formatValue: capitalize },
+  targetType: { label: 'For', formatValue: createNameFormatter(TARGET_TYPE_NAMES) },
   targetId: { label: 'Book', reference: 'books' },
   templateId: { label: 'Template', formatValue: id => getTagTemplate(id).name },
   studentName: { label: 'Student' },
@@ -47,7 +53,7 @@ export const FIELD_FORMATS: Readonly<Record<string, FieldFormat>> = {
   teacherId: { label: 'Teacher', reference: 'members' },
   teacherIds: { label: 'Teachers', reference: 'members' },
   schoolName: { label: 'School' },
-  codeType: { label: 'Code', formatValue: type => (type === 'qr' ? 'QR code' : capitalize(type)) },
+  codeType: { label: 'Code', formatValue: createNameFormatter(CODE_TYPE_NAMES) },
   copies: { label: 'Copies' },
   coverMediaId: { label: 'Cover', formatValue: () => 'A picture' },
   colour: { label: 'Colour' },
@@ -60,10 +66,7 @@ export const FIELD_FORMATS: Readonly<Record<string, FieldFormat>> = {
   room: { label: 'Room' },
   durationMin: { label: 'Duration', formatValue: minutes => `${minutes} min` },
   state: { label: 'Status', formatValue: capitalize },
-  role: {
-    label: 'Role',
-    formatValue: role => (role === 'admin' ? 'Administrator' : capitalize(role)),
-  },
+  role: { label: 'Role', formatValue: createNameFormatter(ROLE_LABELS) },
   termStart: { label: 'Term start', formatValue: formatDate },
   weekDays: { label: 'School days', formatValue: day => formatWeekDay(Number(day), 'short') },
   timeZone: { label: 'Time zone' },
