@@ -18,7 +18,7 @@ import { selectIsAdmin } from '../../store/selectors/session';
 import type { ScreenProps } from '../../types/navigation';
 import { ProfileCard } from './ProfileCard';
 
-const THEME_OPTIONS: { value: ThemeMode; label: string }[] = [
+const THEME_MODE_OPTIONS: { value: ThemeMode; label: string }[] = [
   { value: 'light', label: 'Light' },
   { value: 'dark', label: 'Dark' },
   { value: 'system', label: 'System' },
@@ -39,7 +39,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
         <SectionHeader title="Appearance" />
         <SegmentedControl
           label="Appearance"
-          options={THEME_OPTIONS}
+          options={THEME_MODE_OPTIONS}
           value={themeMode}
           onChange={mode => dispatch(themeModeChosen(mode))}
         />
