@@ -38,7 +38,6 @@ test("acceptance check 5: printing a student's tag makes it printed and its book
   await openMenuItem(page, 'Library');
   await pressButton(page, /^Charlotte's Web/);
   await pressButton(page, 'New tag');
-  await pressButton(page, /^Book label,/);
 
   await printStudentTag(page);
 

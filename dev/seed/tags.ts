@@ -10,6 +10,13 @@ import type { Staff } from './school';
 /** Repeats over each member's books: days since printing, a draft, or no tag. */
 const TAG_HISTORY = [1, 9, 'draft', 16, 9, 'untagged', 23, 30, 1, 'untagged', 37, 16] as const;
 
+/** Drafts for 4B that show the other target types. */
+const CLASSROOM_TAGS = [
+  { templateId: 'folder-tab', targetType: 'folder', targetLabel: 'Science notes' },
+  { templateId: 'class-tab', targetType: 'file', targetLabel: 'Reading records' },
+  { templateId: 'page-sticker', targetType: 'page', targetLabel: 'Best work' },
+] as const;
+
 interface TagSources {
   school: Schemas['SchoolRecord'];
   staff: Staff;
@@ -47,6 +54,21 @@ function buildTags(
   });
 }
 
+function buildClassroomTags({ school, classes }: TagSources): Schemas['TagEdit'][] {
+  return CLASSROOM_TAGS.map(tag => {
+    const id = randomUUID();
+    const codeValue = getCodeValue(id, null);
+    return {
+      ...tag,
+      id,
+      classId: classes['4B'].id,
+      schoolName: school.name,
+      codeType: 'qr',
+      codeValue,
+    };
+  });
+}
+
 /** Records the usage event that the app would have sent for each print job. */
 async function seedPrintEvents(user: TestUser, tags: Schemas['TagRecord'][]): Promise<void> {
   const printTimes = tags.flatMap(tag => tag.printedAt ?? []);
@@ -73,4 +95,5 @@ export async function seedTags(sources: TagSources): Promise<void> {
     const ownBooks = books.filter(book => getTaggerId(book) === user.userId);
     await seedPrintEvents(user, await user.api.saveRecords('tags', buildTags(sources, ownBooks)));
   }
+  await staff.maya.api.saveRecords('tags', buildClassroomTags(sources));
 }

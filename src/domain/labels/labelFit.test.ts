@@ -23,6 +23,12 @@ describe('findFitProblem', () => {
     });
   });
 
+  it('offers a QR code for an unscannable barcode even if the name would be truncated', () => {
+    const label = buildLabel('mini-label', { code: CODES.code128, studentName: LONG_NAME });
+
+    expect(findFitProblem([label], getSheet('L7651'))?.canUseQrCode).toBe(true);
+  });
+
   it('reports a name for which a barcode leaves no line', () => {
     const label = buildLabel('page-sticker', { code: CODES.ean13 });
 

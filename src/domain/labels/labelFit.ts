@@ -14,9 +14,9 @@ export interface FitProblem {
   type: FitProblemType;
   /** The name on the first affected label. */
   studentName: string | null;
-  /** True if the affected labels fit with a QR code in place of their barcode. */
+  /** True if a QR code in place of the barcode solves the problem. */
   canUseQrCode: boolean;
-  /** The smallest label of the same paper size that the affected labels fit. */
+  /** The smallest label of the same paper size that solves it, preferring the template's own. */
   fittingSheet: LabelSheet | undefined;
 }
 
@@ -53,8 +53,8 @@ function replaceCodeWithQr({ template, content }: Label): Label {
   return { template, content: { ...content, code } };
 }
 
-function fitsSheet(labels: readonly Label[], sheet: LabelSheet): boolean {
-  return labels.every(label => findProblemType(label, sheet) === null);
+function isBlocking(type: FitProblemType | null): boolean {
+  return type !== null && type !== 'nameDoesNotFit';
 }
 
 /** Returns the most severe problem of `labels` on `sheet` with its remedies, or null. */
@@ -63,7 +63,7 @@ export function findFitProblem(labels: readonly Label[], sheet: LabelSheet): Fit
     const type = findProblemType(label, sheet);
     return type ? [{ label, type }] : [];
   });
-  const failure = failures.find(({ type }) => type !== 'nameDoesNotFit') ?? failures[0];
+  const failure = failures.find(({ type }) => isBlocking(type)) ?? failures[0];
   if (!failure) {
     return null;
   }
@@ -76,16 +76,21 @@ export function findFitProblem(labels: readonly Label[], sheet: LabelSheet): Fit
     ({ id }) => !sheetIds.some(sheetId => sheetId === id),
     ({ labelWidthMm, labelHeightMm }) => labelWidthMm * labelHeightMm,
   );
+  // A remedy for a blocked print may still truncate a name, which is then reported in turn.
+  const isSolvedBy = (newLabels: readonly Label[], newSheet: LabelSheet): boolean =>
+    newLabels
+      .map(label => findProblemType(label, newSheet))
+      .every(type => type !== failure.type && !isBlocking(type));
   return {
     type: failure.type,
     studentName: failure.label.content.studentName,
-    canUseQrCode: fitsSheet(affectedLabels.map(replaceCodeWithQr), sheet),
-    fittingSheet: candidateSheets.find(candidate => fitsSheet(affectedLabels, candidate)),
+    canUseQrCode: isSolvedBy(affectedLabels.map(replaceCodeWithQr), sheet),
+    fittingSheet: candidateSheets.find(candidate => isSolvedBy(affectedLabels, candidate)),
   };
 }
 
 export function isPrintBlocked(problem: FitProblem | null): boolean {
-  return problem !== null && problem.type !== 'nameDoesNotFit';
+  return isBlocking(problem?.type ?? null);
 }
 
 export function describeFitProblem({ type, studentName }: FitProblem, sheet: LabelSheet): string {

@@ -112,6 +112,16 @@ describe('the print settings', () => {
     expect(screen.getByRole('button', { name: /^Avery 5161, 20 per page/ })).toBeOnTheScreen();
   });
 
+  it('print an alignment page that changes no tag', async () => {
+    const app = await openPrintSheet([buildTag()]);
+    await pressButton(/^Printer alignment/);
+
+    await pressButton('Print test page');
+
+    await waitFor(() => expect(app.platform.printer.printPdf).toHaveBeenCalledTimes(1));
+    expect(await readServerState(app)).toEqual({ states: ['draft'], labelCounts: [] });
+  });
+
   it('take the first unused label from a list', async () => {
     await openPrintSheet([buildTag({ copies: 28, codeType: 'none' })]);
 

@@ -5,7 +5,6 @@ import { ScrollContent } from '../../components/layout/ScrollContent';
 import { EmptyState } from '../../components/states/EmptyState';
 import type { LabelSheet } from '../../constants/labelSheets';
 import { findFitProblem, findProblemType, isPrintBlocked } from '../../domain/labels/labelFit';
-import { formatCount } from '../../domain/text';
 import { useAppDispatch } from '../../hooks/useAppStore';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { switchTagsToQrCode } from '../../store/tags/tagActions';
@@ -47,7 +46,7 @@ export function PrintSheetScreen({ route }: ScreenProps<'PrintSheet'>): ReactEle
   const footer = job && (
     <PrintFooter
       {...jobControls}
-      printLabel={isLastJob ? 'Print' : `Print ${formatCount(job.labelCount, 'label')}`}
+      partialLabelCount={isLastJob ? undefined : job.labelCount}
       isDisabled={isPrintBlocked(problem)}
     />
   );

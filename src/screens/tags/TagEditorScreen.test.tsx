@@ -57,6 +57,20 @@ describe('a new tag', () => {
     );
   });
 
+  it("keeps a chosen student's class when a book of another class is chosen", async () => {
+    const otherClass = buildClass({ name: '5A' });
+    const books = [buildBook({ classId: otherClass.id })];
+    await renderApp({
+      records: { classes: [classGroup, otherClass], students, books },
+      route: ['TagEditor'],
+    });
+    await chooseOption(/^Student:/, /^Whole class/);
+
+    await chooseOption(/^Book:/, /Charlotte's Web/);
+
+    expect(await screen.findByRole('button', { name: 'Class: 4B' })).toBeOnTheScreen();
+  });
+
   it('is made for each selected book, with the class of that book', async () => {
     const app = await renderApp({
       records,

@@ -92,7 +92,7 @@ export function AlignmentRow({ sheet }: { sheet: LabelSheet }): ReactElement {
             />
           </FieldRow>
           <AppText variant="small" color="textMuted">
-            Plus moves the print right and down. This device remembers it for every sheet.
+            Plus moves the print right and down. This device remembers it for every label sheet.
           </AppText>
         </ScrollView>
       </BottomSheet>

@@ -5,10 +5,12 @@ import { Button } from '../../../components/common/Button';
 import { ProgressBar } from '../../../components/common/ProgressBar';
 import { Footer } from '../../../components/layout/Footer';
 import { sizes, spacing } from '../../../constants/theme';
+import { formatCount } from '../../../domain/text';
 import type { PrintJobControls } from '../hooks/usePrintJob';
 
 interface PrintFooterProps extends PrintJobControls {
-  printLabel: string;
+  /** The size of the next job. Given only when other jobs follow it. */
+  partialLabelCount?: number;
   isDisabled: boolean;
 }
 
@@ -18,7 +20,7 @@ export function PrintFooter({
   printJob,
   shareJob,
   cancelJob,
-  printLabel,
+  partialLabelCount,
   isDisabled,
 }: PrintFooterProps): ReactElement {
   if (!progress) {
@@ -26,8 +28,8 @@ export function PrintFooter({
       <Footer>
         <Button label="Share PDF" variant="secondary" isDisabled={isDisabled} onPress={shareJob} />
         <Button
-          label={printLabel}
-          icon="print-outline"
+          label={partialLabelCount ? `Print ${formatCount(partialLabelCount, 'label')}` : 'Print'}
+          icon={partialLabelCount ? undefined : 'print-outline'}
           isDisabled={isDisabled}
           onPress={printJob}
         />

@@ -22,7 +22,7 @@ function buildOption({ sheet, suitability }: SheetChoice): PickerOption<string> 
     value: sheet.id,
     label: joinDetails([
       sheet.name,
-      suitability === 'recommended' && !sheet.hasCutLines && 'Best fit',
+      suitability === 'recommended' && !sheet.hasCutLines && 'Recommended',
       isTooSmall && 'Too small',
     ]),
     description: joinDetails([describeSheet(sheet), formatLabelSize(getLabelSize(sheet))]),

@@ -22,7 +22,12 @@ function BookField({ form, isMultiple }: { form: TagForm; isMultiple: boolean })
 
   const selectBook = (book: Book): void => {
     changeField('bookIds', isMultiple ? xor(values.bookIds, [book.id]) : [book.id]);
-    if (!isMultiple && book.classId && !methods.getFieldState('classId').isTouched) {
+    // The class follows the book only until the user has chosen a class or a student.
+    const hasChosenOwner =
+      methods.getFieldState('classId').isTouched ||
+      methods.getFieldState('studentName').isTouched ||
+      values.studentName !== null;
+    if (!isMultiple && book.classId && !hasChosenOwner) {
       methods.setValue('classId', book.classId);
     }
   };

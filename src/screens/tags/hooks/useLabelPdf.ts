@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { PAPER_SIZES, type LabelSheet } from '../../../constants/labelSheets';
 import type { PrintJob } from '../../../domain/labels/pagination';
+import { NO_PRINTER_OFFSET } from '../../../domain/labels/sheets';
 import { buildLabelFileName } from '../../../domain/tags/labelFileName';
 import type { TagLabel } from '../../../domain/tags/tagLabel';
 import { usePdfFiles } from '../../../hooks/usePdfFiles';
@@ -36,7 +37,7 @@ function rejectOnAbort(signal: AbortSignal): Promise<never> {
 export function useLabelPdf(): LabelPdfControls {
   const { files } = usePlatform();
   const { createPdf } = usePdfFiles();
-  const [offset] = usePrinterOffset();
+  const [printerOffset] = usePrinterOffset();
   const [progress, setProgress] = useState<PdfProgress | null>(null);
   const abortController = useRef<AbortController>(null);
   useEffect(() => () => abortController.current?.abort(), []);
@@ -47,12 +48,16 @@ export function useLabelPdf(): LabelPdfControls {
   ): Promise<LocalFile | null> => {
     abortController.current = new AbortController();
     const { signal } = abortController.current;
-    const abortion = rejectOnAbort(signal);
-    const waitUnlessAborted = <T>(step: Promise<T>): Promise<T> => Promise.race([abortion, step]);
+    const abortPromise = rejectOnAbort(signal);
+    const waitUnlessAborted = <T>(step: Promise<T>): Promise<T> =>
+      Promise.race([abortPromise, step]);
     const reportProgress = (builtPageCount: number): Promise<void> => {
       setProgress({ builtPageCount, pageCount: job.pages.length });
       return waitUnlessAborted(yieldToEventLoop());
     };
+
+    // Cut lines need no alignment, and an offset could push them past the printable area.
+    const offset = sheet.hasCutLines ? NO_PRINTER_OFFSET : printerOffset;
 
     try {
       await reportProgress(0);

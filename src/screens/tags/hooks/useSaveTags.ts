@@ -64,8 +64,11 @@ export function useSaveTags(form: TagForm, existingTag: Tag | undefined): SaveCo
 
   const showSavedTags = (tagIds: string[]): void => {
     const [tagId] = tagIds;
-    if (tagId && tagIds.length === 1) {
-      toast.showSuccess(existingTag ? 'Tag saved' : 'Tag saved as a draft');
+    if (existingTag) {
+      toast.showSuccess('Tag saved');
+      navigation.goBack();
+    } else if (tagId && tagIds.length === 1) {
+      toast.showSuccess('Tag saved as a draft');
       replaceEditor('TagDetail', { tagId });
     } else {
       toast.showSuccess(`${formatCount(tagIds.length, 'tag')} saved as drafts`);
