@@ -7,10 +7,11 @@ from uuid import UUID
 from fastapi import Depends
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from sqlalchemy import and_, select
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from classmark.accounts.models import User, UserSession
 from classmark.accounts.tokens import decode_token
-from classmark.core.errors import ForbiddenError, UnauthorizedError
+from classmark.core.errors import ForbiddenError, UnauthorizedError, UnavailableError
 from classmark.core.services import AppServices, Services
 from classmark.schools.models import Member
 
@@ -71,6 +72,24 @@ def require_membership(user: UserContext) -> Membership:
 
 async def authenticate_member(services: Services, token: str) -> Membership:
     return require_membership(await authenticate_user(services, token))
+
+
+def build_removal_error(member: Membership) -> ForbiddenError:
+    message = f"User {member.user_id} no longer belongs to school {member.school_id}"
+    return ForbiddenError(message, code="not_a_member")
+
+
+async def lock_membership(session: AsyncSession, member: Membership) -> None:
+    """Raises if `member` changed since authentication, and blocks its removal until commit."""
+    role = await session.scalar(
+        select(Member.role)
+        .where(Member.id == member.user_id, Member.school_id == member.school_id)
+        .with_for_update(read=True, key_share=True)
+    )
+    if role is None:
+        raise build_removal_error(member)
+    if role != member.role:
+        raise UnavailableError(f"role changed from {member.role} to {role} meanwhile; retry")
 
 
 BearerCredentials = Annotated[

@@ -8,14 +8,14 @@ from classmark.books.resource import BOOKS
 from classmark.books.schemas import BookRecord, CopyAdjustmentRequest
 from classmark.core.errors import ConflictError, build_field_error
 from classmark.sync.records import find_writable_row
-from classmark.sync.transaction import open_write_transaction
+from classmark.sync.transaction import open_member_transaction
 
 
 async def adjust_copies(
     context: MemberContext, book_id: UUID, request: CopyAdjustmentRequest
 ) -> BookRecord:
     """Adds `delta` to the stored count, so that copies added on two devices both count."""
-    async with open_write_transaction(context.services, context.member.school_id) as transaction:
+    async with open_member_transaction(context) as transaction:
         book = await find_writable_row(transaction, context.member, BOOKS, book_id)
         if book is None:
             raise ConflictError(f"Record {book_id} of books was deleted", code="record_deleted")

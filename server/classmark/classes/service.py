@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement
 
 from classmark.accounts.access import MemberContext, Membership
 from classmark.books.models import Book
@@ -16,10 +16,10 @@ from classmark.sync.models import SyncedRecord
 from classmark.sync.records import erase_record, find_writable_row
 from classmark.sync.resource import Resource
 from classmark.sync.schemas import Deletion
-from classmark.sync.transaction import WriteTransaction, open_write_transaction
+from classmark.sync.transaction import WriteTransaction, open_member_transaction
 from classmark.tags.models import Tag
 from classmark.timetable.models import TimetableEntry
-from classmark.timetable.schemas import EntryRecord
+from classmark.timetable.rules import check_no_clash
 
 
 @dataclass(frozen=True)
@@ -48,23 +48,6 @@ async def count_usage(
     return UsageCounts(book_count=book_count, plan_count=plan_count, entry_count=entry_count)
 
 
-async def check_class_clash(
-    transaction: WriteTransaction, source_id: UUID, target_id: UUID
-) -> None:
-    source_slot_ids = select(TimetableEntry.slot_id).where(TimetableEntry.class_id == source_id)
-    clashes = await transaction.select_rows(
-        TimetableEntry,
-        TimetableEntry.class_id == target_id,
-        TimetableEntry.slot_id.in_(source_slot_ids.correlate(None)),
-    )
-    if clashes:
-        raise ConflictError(
-            f"Classes {source_id} and {target_id} both have an entry in one slot",
-            code="class_clash",
-            conflict=EntryRecord.model_validate(clashes[0]),
-        )
-
-
 async def reassign_records(
     transaction: WriteTransaction,
     member: Membership,
@@ -88,7 +71,9 @@ async def reassign_records(
     if entry_count or foreign_plan_count:
         member.require_admin("reassign timetable entries or other members' plans")
     if grouping is CLASS_GROUPING:
-        await check_class_clash(transaction, source_id, target_id)
+        await check_no_clash(
+            transaction, TimetableEntry.class_id, source_id, target_id, code="class_clash"
+        )
 
     for grouped_model in grouping.grouped_models:
         condition = grouping.build_filter(grouped_model, source_id)
@@ -99,7 +84,7 @@ async def delete_grouping_record(
     context: MemberContext, grouping: Grouping, record_id: UUID, reassign_to: UUID | None
 ) -> Deletion:
     member = context.member
-    async with open_write_transaction(context.services, member.school_id) as transaction:
+    async with open_member_transaction(context) as transaction:
         stored = await find_writable_row(transaction, member, grouping.resource, record_id)
         if stored is None:
             return Deletion(revision=transaction.revision)

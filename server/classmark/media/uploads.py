@@ -5,7 +5,7 @@ from limits import RateLimitItemPerHour
 from sqlalchemy import update
 from sqlalchemy.dialects.postgresql import insert
 
-from classmark.accounts.access import MemberContext
+from classmark.accounts.access import MemberContext, Membership, lock_membership
 from classmark.core.database import Row
 from classmark.core.errors import ConflictError
 from classmark.core.services import Services
@@ -35,12 +35,15 @@ async def store_media(
     content: BinaryIO,
     *,
     school_id: UUID,
-    owner_id: UUID | None,
+    owner: Membership | None,
 ) -> MediaRecord:
     """Content never changes once stored: repeating an id returns the first upload's record."""
     store = ObjectStore(services.settings)
     values = build_media_values(description, content)
+    owner_id = owner.user_id if owner else None
     async with services.open_session.begin() as session:
+        if owner:
+            await lock_membership(session, owner)
         await session.execute(
             insert(MediaFile)
             .values(**values, id=description.id, school_id=school_id, owner_id=owner_id)
@@ -55,7 +58,11 @@ async def store_media(
     await store.put_object(media.id, content, values["mime_type"])
     statement = update(MediaFile).where(MediaFile.id == media.id).values(**values, is_stored=True)
     async with services.open_session.begin() as session:
-        stored_media = (await session.scalars(statement.returning(MediaFile))).one()
+        stored_media = await session.scalar(statement.returning(MediaFile))
+    if stored_media is None:
+        # Without its row, the cleanup task would never find the object.
+        await store.delete_objects([media.id])
+        raise ConflictError(f"The owner or school of media {media.id} was deleted during upload")
     return MediaRecord.model_validate(stored_media)
 
 
@@ -71,5 +78,5 @@ async def store_upload(context: MemberContext, upload: MediaUpload) -> MediaReco
         measure_size_bytes(content, file_type)
         content = await prepare_image(content)
     return await store_media(
-        services, description, content, school_id=member.school_id, owner_id=member.user_id
+        services, description, content, school_id=member.school_id, owner=member
     )

@@ -8,11 +8,11 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, Select, and_, bindparam, func, literal, select, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from classmark.accounts.access import MemberContext, Membership
+from classmark.accounts.access import MemberContext, Membership, build_removal_error
 from classmark.books.resource import BOOKS
 from classmark.classes.resources import CLASSES, STUDENTS, SUBJECTS
-from classmark.core.errors import ForbiddenError
 from classmark.plans.resource import PLANS
+from classmark.schools.models import Member
 from classmark.schools.resources import INVITES, MEMBERS, SCHOOLS
 from classmark.sync.cursor import build_cursor, parse_cursor
 from classmark.sync.feed_schemas import Changes, FeedPage
@@ -109,9 +109,14 @@ async def read_feed_page(context: MemberContext, cursor: str | None, limit: int)
     member = context.member
     async with context.services.open_session() as session:
         await session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
-        counter = await session.get(RevisionCounter, member.school_id)
+        # Checked inside the snapshot, so that no page reports the deletion of its own reader.
+        counter = await session.scalar(
+            select(RevisionCounter)
+            .join(Member, Member.school_id == RevisionCounter.school_id)
+            .where(Member.id == member.user_id, Member.school_id == member.school_id)
+        )
         if counter is None:
-            raise ForbiddenError(f"School {member.school_id} no longer exists", code="not_a_member")
+            raise build_removal_error(member)
         after = parse_cursor(cursor, member, counter.sync_epoch, counter.revision) if cursor else 0
 
         parameters = {"school_id": member.school_id, "after": after, "limit": limit}

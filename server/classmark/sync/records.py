@@ -21,7 +21,7 @@ from classmark.sync.schemas import (
     RecordEdit,
     RecordT,
 )
-from classmark.sync.transaction import WriteTransaction, open_write_transaction
+from classmark.sync.transaction import WriteTransaction, open_member_transaction
 
 
 def select_visible_rows(member: Membership, resource: Resource) -> Select[*tuple[Any, ...]]:
@@ -80,7 +80,7 @@ async def save_record(
     edit: RecordEdit,
     schema: type[RecordT],
 ) -> RecordT:
-    async with open_write_transaction(context.services, context.member.school_id) as transaction:
+    async with open_member_transaction(context) as transaction:
         row = await write_record(transaction, context.member, resource, record_id, edit)
     return schema.model_validate(row)
 
@@ -103,7 +103,7 @@ async def save_batch(
     schema: type[RecordT],
 ) -> list[BatchResult[RecordT]]:
     valid_edits = [edit for edit in edits if isinstance(edit, RecordEdit)]
-    async with open_write_transaction(context.services, context.member.school_id) as transaction:
+    async with open_member_transaction(context) as transaction:
         writer = await BatchWriter.load(transaction, context.member, resource, valid_edits)
         results = [apply_batch_item(writer, edit, schema) for edit in edits]
         await writer.write_rows()
@@ -132,7 +132,7 @@ async def erase_record(transaction: WriteTransaction, resource: Resource, stored
 
 async def delete_record(context: MemberContext, resource: Resource, record_id: UUID) -> Deletion:
     """Deleting a record again succeeds, so that a client can retry after a lost response."""
-    async with open_write_transaction(context.services, context.member.school_id) as transaction:
+    async with open_member_transaction(context) as transaction:
         stored = await find_writable_row(transaction, context.member, resource, record_id)
         if stored:
             await erase_record(transaction, resource, stored)

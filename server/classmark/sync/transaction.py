@@ -1,4 +1,4 @@
-from collections.abc import AsyncIterator, Sequence
+from collections.abc import AsyncIterator, Iterable, Sequence
 from contextlib import asynccontextmanager
 from datetime import UTC, datetime
 from typing import Any
@@ -7,7 +7,8 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, delete, func, insert, literal, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from classmark.core.database import Row
+from classmark.accounts.access import MemberContext, lock_membership
+from classmark.core.database import Row, is_any_of
 from classmark.core.errors import ForbiddenError
 from classmark.core.notifications import Notification, publish_notification
 from classmark.core.services import Services
@@ -28,10 +29,30 @@ class WriteTransaction:
         self.revision = revision
         self.now = datetime.now(UTC)
         self.is_access_changed = False
+        self._initial_revision = revision
 
     def allocate_revision(self) -> int:
         self.revision += 1
         return self.revision
+
+    async def save_revision(self) -> None:
+        """The last step before commit."""
+        if self.revision != self._initial_revision:
+            await self.session.execute(
+                update(RevisionCounter.__table__)
+                .where(RevisionCounter.school_id == self.school_id)
+                .values(revision=self.revision)
+            )
+
+    async def notify_devices(self, services: Services) -> None:
+        """The first step after commit."""
+        if self.revision != self._initial_revision or self.is_access_changed:
+            notification = Notification(
+                school_id=self.school_id,
+                revision=self.revision,
+                is_access_changed=self.is_access_changed,
+            )
+            await publish_notification(services.redis, notification)
 
     async def select_rows(
         self, model: type[SyncedRecord], *conditions: ColumnElement[bool]
@@ -106,6 +127,18 @@ class WriteTransaction:
         return row_count
 
 
+async def lock_schools(session: AsyncSession, school_ids: Iterable[UUID]) -> list[WriteTransaction]:
+    """Locks in id order, which prevents deadlocks, and omits a school that no longer exists."""
+    statement = (
+        select(RevisionCounter.school_id, RevisionCounter.revision)
+        .where(is_any_of(RevisionCounter.school_id, school_ids))
+        .order_by(RevisionCounter.school_id)
+        .with_for_update()
+    )
+    counters = await session.execute(statement)
+    return [WriteTransaction(session, school_id, revision) for school_id, revision in counters]
+
+
 @asynccontextmanager
 async def open_write_transaction(
     services: Services, school_id: UUID, *, is_new_school: bool = False
@@ -114,25 +147,21 @@ async def open_write_transaction(
 
     Other writers of the school wait meanwhile: parse files and call services before entering.
     """
-    is_school = RevisionCounter.school_id == school_id
     async with services.open_session.begin() as session:
         if is_new_school:
             await session.execute(insert(RevisionCounter).values(school_id=school_id))
-        initial_revision = await session.scalar(
-            select(RevisionCounter.revision).where(is_school).with_for_update()
-        )
-        if initial_revision is None:
+        transactions = await lock_schools(session, [school_id])
+        if not transactions:
             raise ForbiddenError(f"School {school_id} no longer exists", code="not_a_member")
-        transaction = WriteTransaction(session, school_id, initial_revision)
+        [transaction] = transactions
         yield transaction
-        if transaction.revision == initial_revision:
-            return
-        await session.execute(
-            update(RevisionCounter.__table__).where(is_school).values(revision=transaction.revision)
-        )
-    notification = Notification(
-        school_id=school_id,
-        revision=transaction.revision,
-        is_access_changed=transaction.is_access_changed,
-    )
-    await publish_notification(services.redis, notification)
+        await transaction.save_revision()
+    await transaction.notify_devices(services)
+
+
+@asynccontextmanager
+async def open_member_transaction(context: MemberContext) -> AsyncIterator[WriteTransaction]:
+    """Opens a write transaction for a request, whose member can be removed while it waits."""
+    async with open_write_transaction(context.services, context.member.school_id) as transaction:
+        await lock_membership(transaction.session, context.member)
+        yield transaction

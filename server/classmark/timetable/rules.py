@@ -1,13 +1,16 @@
-"""The rules that both a direct write and a regeneration of slots must satisfy."""
+"""The rules that direct writes, regenerations of slots and reassignments must satisfy."""
 
 from collections.abc import Sequence
 from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.orm import InstrumentedAttribute
 
 from classmark.core.database import Row, is_any_of
 from classmark.core.errors import ConflictError
 from classmark.sync.transaction import WriteTransaction
 from classmark.timetable.models import TimetableEntry
-from classmark.timetable.schemas import MAX_SLOTS_PER_DAY, EntryCount, SlotRecord
+from classmark.timetable.schemas import MAX_SLOTS_PER_DAY, EntryCount, EntryRecord, SlotRecord
 
 
 def check_slot_count(day: int, slot_count: int) -> None:
@@ -40,4 +43,25 @@ async def check_entry_count(
             f"The affected slots hold {entry_count} entries, expected {expected_count}",
             code="entries_exist",
             conflict=EntryCount(entry_count=entry_count),
+        )
+
+
+async def check_no_clash(
+    transaction: WriteTransaction,
+    column: InstrumentedAttribute[UUID],
+    source_id: UUID,
+    target_id: UUID,
+    *,
+    code: str,
+) -> None:
+    """Raises if changing `column` from `source_id` to `target_id` would double-book a slot."""
+    source_slot_ids = select(TimetableEntry.slot_id).where(column == source_id).correlate(None)
+    clashes = await transaction.select_rows(
+        TimetableEntry, column == target_id, TimetableEntry.slot_id.in_(source_slot_ids)
+    )
+    if clashes:
+        raise ConflictError(
+            f"{column.key} {source_id} and {target_id} both have an entry in one slot",
+            code=code,
+            conflict=EntryRecord.model_validate(clashes[0]),
         )

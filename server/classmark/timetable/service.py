@@ -9,7 +9,7 @@ from classmark.core.database import Row, is_any_of
 from classmark.core.errors import build_field_error
 from classmark.plans.models import LessonPlan
 from classmark.sync.references import find_deleted_ids
-from classmark.sync.transaction import WriteTransaction, open_write_transaction
+from classmark.sync.transaction import WriteTransaction, open_member_transaction
 from classmark.timetable.models import TimeSlot, TimetableEntry
 from classmark.timetable.rules import check_entry_count, check_no_overlap, check_slot_count
 from classmark.timetable.schemas import GeneratedSlot, RegenerateSlotsRequest, SlotRegeneration
@@ -74,7 +74,7 @@ async def regenerate_slots(
     for slot in request.slots:
         check_period_length(slot)
 
-    async with open_write_transaction(context.services, context.member.school_id) as transaction:
+    async with open_member_transaction(context) as transaction:
         if not await is_already_applied(transaction, ids):
             days = {slot.day for slot in request.slots}
             await clear_days(transaction, days, request.confirmed_entry_count)

@@ -1,4 +1,4 @@
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from datetime import UTC, datetime, timedelta
 from uuid import uuid4
 
@@ -91,6 +91,20 @@ def sign_up(client):
     body = {"email": email, "password": PASSWORD, "displayName": "Maya Hart"}
     grant = client.post("/auth/signup", json=body).raise_for_status().json()
     return ApiUser(client, email, grant["token"], grant["userId"])
+
+
+def sign_in(user, password=PASSWORD):
+    """Starts another session, as a second device does, and returns the response."""
+    return user.client.post("/auth/signin", json={"email": user.email, "password": password})
+
+
+def open_second_session(user):
+    return replace(user, token=sign_in(user).raise_for_status().json()["token"])
+
+
+def set_role(admin, user, role):
+    member = admin.get(f"/members/{user.user_id}").json()
+    admin.update("members", member, role=role).raise_for_status()
 
 
 def create_school(client, **values):

@@ -9,7 +9,7 @@ from classmark.books.catalogue.report import build_report, find_blocking_code
 from classmark.books.catalogue.schemas import BlockingCode, ImportReport, ImportRequest
 from classmark.books.catalogue.storage import load_library, write_plan
 from classmark.core.errors import InvalidInputError, TooLargeError
-from classmark.sync.transaction import open_write_transaction
+from classmark.sync.transaction import open_member_transaction
 
 BLOCKING_MESSAGES: dict[BlockingCode, str] = {
     "title_column_missing": "No header names a title column; mapping must assign one",
@@ -34,7 +34,7 @@ async def import_catalogue(context: MemberContext, request: ImportRequest) -> Im
         plan = await asyncio.to_thread(plan_import, books, library)
     else:
         # The library is read under the lock, so two simultaneous imports add each book once.
-        async with open_write_transaction(context.services, school_id) as transaction:
+        async with open_member_transaction(context) as transaction:
             library = await load_library(transaction.session, school_id)
             plan = await asyncio.to_thread(plan_import, books, library)
             if code := find_blocking_code(catalogue, plan):

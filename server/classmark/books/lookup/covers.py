@@ -79,7 +79,7 @@ async def store_cover(services: Services, download: CoverDownload) -> None:
     content = await download_cover(services.settings, download.url)
     description = MediaDescription(id=uuid4(), kind="cover", file_name=download.isbn)
     media = await store_media(
-        services, description, BytesIO(content), school_id=school_id, owner_id=None
+        services, description, BytesIO(content), school_id=school_id, owner=None
     )
     async with open_write_transaction(services, school_id) as transaction:
         await transaction.update_rows(Book, is_cover_needed, cover_media_id=media.id)
