@@ -1,12 +1,12 @@
 from datetime import UTC, datetime, timedelta
 from uuid import UUID
 
-from limits import RateLimitItemPerHour, RateLimitItemPerMinute
 from sqlalchemy import delete, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from classmark.accounts.access import UserContext
+from classmark.accounts.attempt_limit import clear_attempts, consume_attempt
 from classmark.accounts.models import User, UserSession
 from classmark.accounts.passwords import hash_password, verify_password
 from classmark.accounts.schemas import Account, SessionGrant, SignInRequest, SignUpRequest
@@ -18,9 +18,13 @@ from classmark.schools.models import Member
 from classmark.schools.schemas import MemberRecord
 
 SESSION_LIFETIME = timedelta(days=180)
-# The strict limit includes the address, so that a stranger cannot easily lock a teacher out.
-SIGN_IN_LIMIT_PER_EMAIL_AND_ADDRESS = RateLimitItemPerMinute(10, multiples=15)
-SIGN_IN_LIMIT_PER_EMAIL = RateLimitItemPerHour(100)
+
+
+def build_credentials_error() -> UnauthorizedError:
+    message = "email and password do not match an account"
+    return UnauthorizedError(
+        message, code="invalid_credentials", field_errors={"password": message}
+    )
 
 
 async def read_account(session: AsyncSession, user_id: UUID) -> Account:
@@ -34,22 +38,23 @@ async def read_account(session: AsyncSession, user_id: UUID) -> Account:
     )
 
 
-async def grant_session(services: Services, user_id: UUID) -> SessionGrant:
+async def grant_session(services: Services, user_id: UUID, password_hash: str) -> SessionGrant:
+    """Refuses if `password_hash`, which the caller verified, has been replaced since."""
+    unchanged_user = select(User.id).where(User.id == user_id, User.password_hash == password_hash)
     user_session = UserSession(user_id=user_id, expires_at=datetime.now(UTC) + SESSION_LIFETIME)
     async with services.open_session.begin() as session:
+        if await session.scalar(unchanged_user.with_for_update(read=True)) is None:
+            raise build_credentials_error()
         session.add(user_session)
         account = await read_account(session, user_id)
     return SessionGrant(**dict(account), token=encode_token(services.settings, user_session))
 
 
 async def create_account(services: Services, request: SignUpRequest) -> SessionGrant:
+    password_hash = await hash_password(request.password)
     statement = (
         insert(User)
-        .values(
-            email=request.email,
-            password_hash=await hash_password(request.password),
-            display_name=request.display_name,
-        )
+        .values(email=request.email, password_hash=password_hash, display_name=request.display_name)
         .on_conflict_do_nothing(index_elements=[User.email])
         .returning(User.id)
     )
@@ -58,34 +63,30 @@ async def create_account(services: Services, request: SignUpRequest) -> SessionG
     if user_id is None:
         message = "email already has an account"
         raise ConflictError(message, code="email_taken", field_errors={"email": message})
-    return await grant_session(services, user_id)
+    return await grant_session(services, user_id, password_hash)
 
 
-async def verify_credentials(services: Services, request: SignInRequest, address: str) -> UUID:
-    limiter = services.rate_limiter
-    await limiter.consume(SIGN_IN_LIMIT_PER_EMAIL_AND_ADDRESS, "sign-in", request.email, address)
-    await limiter.consume(SIGN_IN_LIMIT_PER_EMAIL, "sign-in", request.email)
-
+async def sign_in(services: Services, request: SignInRequest, address: str) -> SessionGrant:
+    await consume_attempt(services, "sign-in", request.email, address)
     async with services.open_session() as session:
         user = await session.scalar(select(User).where(User.email == request.email))
     is_valid = await verify_password(request.password, user.password_hash if user else None)
     if user is None or not is_valid:
-        message = "email and password do not match an account"
-        raise UnauthorizedError(
-            message, code="invalid_credentials", field_errors={"password": message}
-        )
+        raise build_credentials_error()
+    await clear_attempts(services, "sign-in", request.email, address)
+    return await grant_session(services, user.id, user.password_hash)
 
-    await limiter.reset(SIGN_IN_LIMIT_PER_EMAIL_AND_ADDRESS, "sign-in", request.email, address)
-    await limiter.reset(SIGN_IN_LIMIT_PER_EMAIL, "sign-in", request.email)
-    return user.id
+
+async def close_revoked_sockets(services: Services, school_id: UUID) -> None:
+    notification = Notification(school_id=school_id, is_access_changed=True)
+    await publish_notification(services.redis, notification)
 
 
 async def revoke_session(user: UserContext) -> None:
     async with user.services.open_session.begin() as session:
         await session.execute(delete(UserSession).where(UserSession.id == user.session_id))
     if user.member:
-        notification = Notification(school_id=user.member.school_id, is_access_changed=True)
-        await publish_notification(user.services.redis, notification)
+        await close_revoked_sockets(user.services, user.member.school_id)
 
 
 async def delete_expired_sessions(services: Services) -> None:

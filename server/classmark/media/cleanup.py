@@ -1,9 +1,11 @@
+import logging
 from datetime import timedelta
 
 from sqlalchemy import ColumnElement, and_, delete, exists, func, or_, select
 
 from classmark.books.models import Book
 from classmark.core.database import is_any_of
+from classmark.core.errors import UnavailableError
 from classmark.core.services import Services
 from classmark.media.models import MediaFile
 from classmark.media.object_store import ObjectStore
@@ -13,6 +15,8 @@ PDF_RETENTION = timedelta(days=90)
 UNUSED_COVER_RETENTION = timedelta(days=30)
 INTERRUPTED_UPLOAD_RETENTION = timedelta(days=7)
 DELETE_BATCH_SIZE = 200
+
+logger = logging.getLogger(__name__)
 
 
 def build_expiry_filter() -> ColumnElement[bool]:
@@ -40,3 +44,11 @@ async def delete_expired_media(services: Services) -> None:
         await ObjectStore(services.settings).delete_objects(media_ids)
         async with services.open_session.begin() as session:
             await session.execute(delete(MediaFile).where(is_any_of(MediaFile.id, media_ids)))
+
+
+async def try_delete_expired_media(services: Services) -> None:
+    """Runs after an account or a school is deleted. The hourly task completes a failed run."""
+    try:
+        await delete_expired_media(services)
+    except UnavailableError as error:
+        logger.warning("Cannot delete expired media: %s", error)

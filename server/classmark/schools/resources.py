@@ -1,10 +1,10 @@
-import secrets
 from datetime import UTC, datetime, timedelta
 
 from sqlalchemy import ColumnElement, false, func, true
 
 from classmark.accounts.access import Membership
 from classmark.classes.models import ClassGroup
+from classmark.core.codes import generate_code
 from classmark.core.database import Row
 from classmark.core.errors import ConflictError, NotFoundError
 from classmark.schools.models import Invite, Member, School
@@ -13,9 +13,6 @@ from classmark.sync.resource import Resource
 from classmark.sync.transaction import WriteTransaction
 from classmark.timetable.models import TimetableEntry
 
-# Leaves out the look-alike characters 0, O, 1, I and L.
-INVITE_CODE_ALPHABET = "23456789ABCDEFGHJKMNPQRSTUVWXYZ"
-INVITE_CODE_LENGTH = 8
 INVITE_LIFETIME = timedelta(days=14)
 
 
@@ -76,8 +73,8 @@ class InviteResource(Resource):
         member.require_admin("manage invites")
 
     def build_server_values(self, member: Membership, row: Row) -> Row:
-        code = "".join(secrets.choice(INVITE_CODE_ALPHABET) for _ in range(INVITE_CODE_LENGTH))
-        return {"code": code, "expires_at": datetime.now(UTC) + INVITE_LIFETIME, "used_by": None}
+        expires_at = datetime.now(UTC) + INVITE_LIFETIME
+        return {"code": generate_code(), "expires_at": expires_at, "used_by": None}
 
 
 SCHOOLS = SchoolResource()

@@ -1,11 +1,12 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Depends, Query
+from fastapi import APIRouter, BackgroundTasks, Depends, Query
 
 from classmark.accounts.access import CurrentMember, CurrentUser
 from classmark.accounts.address_limit import limit_requests_per_address
-from classmark.schools import service
+from classmark.media.cleanup import try_delete_expired_media
+from classmark.schools import deletion, service
 from classmark.schools.resources import INVITES, MEMBERS, SCHOOLS
 from classmark.schools.schemas import (
     InviteEdit,
@@ -42,6 +43,16 @@ async def save_school(user: CurrentUser, school_id: UUID, edit: SchoolEdit) -> S
     return await service.save_school(user, school_id, edit)
 
 
+@router.delete("/schools/{school_id}")
+async def delete_school(
+    context: CurrentMember, school_id: UUID, background_tasks: BackgroundTasks
+) -> Deletion:
+    """Deletes every record and file of the school. Its members keep their accounts."""
+    result = await deletion.delete_school(context, school_id)
+    background_tasks.add_task(try_delete_expired_media, context.services)
+    return result
+
+
 @router.get("/members")
 async def list_members(
     context: CurrentMember, page: Annotated[PageRequest, Query()]
@@ -60,8 +71,24 @@ async def save_member(context: CurrentMember, member_id: UUID, edit: MemberEdit)
 
 
 @router.delete("/members/{member_id}")
-async def delete_member(context: CurrentMember, member_id: UUID) -> Deletion:
-    return await records.delete_record(context, MEMBERS, member_id)
+async def delete_member(
+    context: CurrentMember,
+    member_id: UUID,
+    background_tasks: BackgroundTasks,
+    reassign_to: Annotated[UUID | None, Query(alias="reassignTo")] = None,
+    can_delete_school: Annotated[bool, Query(alias="deleteSchool")] = False,
+) -> Deletion:
+    """Moves the member's timetable entries to `reassignTo`, or deletes them.
+
+    The last administrator gets 409 `last_admin`, unless they are the only member and
+    `deleteSchool` is true.
+    """
+    result = await deletion.remove_member(
+        context, member_id, reassign_to, can_delete_school=can_delete_school
+    )
+    if can_delete_school:
+        background_tasks.add_task(try_delete_expired_media, context.services)
+    return result
 
 
 @router.get("/invites")

@@ -1,12 +1,13 @@
 from datetime import date, datetime
 from functools import cache
-from typing import Annotated, Literal
+from typing import Literal
 from uuid import UUID
 from zoneinfo import available_timezones
 
-from pydantic import AfterValidator, Field, StringConstraints, computed_field, field_validator
+from pydantic import Field, computed_field, field_validator
 
-from classmark.core.schemas import ApiModel, CalendarDate, Name, Text, WeekDay
+from classmark.core.codes import OneTimeCode
+from classmark.core.schemas import ApiModel, CalendarDate, Name, WeekDay
 from classmark.sync.schemas import MergeResult, RecordEdit, StoredRecord
 
 Role = Literal["admin", "teacher", "librarian"]
@@ -83,9 +84,5 @@ class SavedInvite(InviteRecord, MergeResult):
     pass
 
 
-def normalize_invite_code(code: str) -> str:
-    return "".join(code.replace("-", "").split()).upper()
-
-
 class RedeemInviteRequest(ApiModel):
-    code: Annotated[Text, StringConstraints(max_length=32), AfterValidator(normalize_invite_code)]
+    code: OneTimeCode

@@ -1,16 +1,12 @@
 import pytest
 
 from classmark.media.cleanup import delete_expired_media
-from tests.support.media import BUCKET, PDF, PNG, create_media, run_job
+from tests.support.media import PDF, PNG, count_objects, create_media, run_job
 
 
 def set_age(database, media, age_days):
     statement = "UPDATE media_files SET created_at = now() - %s * interval '1 day' WHERE id = %s"
     database.execute(statement, (age_days, media["id"]))
-
-
-def count_objects(storage, media):
-    return storage.list_objects_v2(Bucket=BUCKET, Prefix=media["id"])["KeyCount"]
 
 
 @pytest.mark.parametrize(

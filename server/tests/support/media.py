@@ -68,3 +68,7 @@ def run_job(settings, job):
             await job(services)
 
     asyncio.run(run_with_test_services())
+
+
+def count_objects(storage, media):
+    return storage.list_objects_v2(Bucket=BUCKET, Prefix=media["id"])["KeyCount"]
