@@ -73,3 +73,14 @@ export function createApiClient(
     },
   };
 }
+
+/** For a download that the platform's file storage makes, outside axios. */
+export function buildDownloadRequest(
+  api: ApiClient,
+  path: string,
+): { url: string; headers: Record<string, string> } {
+  return {
+    url: api.http.getUri({ url: path }),
+    headers: { Authorization: `Bearer ${api.getToken()}` },
+  };
+}

@@ -1,6 +1,6 @@
 import type { FileStorage, LocalFile } from '../platform/FileStorage';
 import type { ImportOptions, ImportReport } from '../types/catalogue';
-import type { ApiClient } from './apiClient';
+import { buildDownloadRequest, type ApiClient } from './apiClient';
 
 // Covers the upload of the largest file on a slow connection, and its processing.
 const IMPORT_TIMEOUT_MS = 15 * 60_000;
@@ -40,6 +40,6 @@ export function downloadLibraryExport(
 ): Promise<LocalFile> {
   return files.downloadFile(
     { key: EXPORT_FILE_KEY, name: fileName, mimeType: 'text/csv' },
-    { url: `${api.baseUrl}/books/export`, headers: { Authorization: `Bearer ${api.getToken()}` } },
+    buildDownloadRequest(api, '/books/export'),
   );
 }

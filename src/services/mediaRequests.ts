@@ -25,14 +25,3 @@ export async function postMedia(
 export async function fetchRecentPdfs(api: ApiClient, limit: number): Promise<MediaRecord[]> {
   return (await api.http.get<ApiSchemas['MediaPage']>('/media', { params: { limit } })).data.items;
 }
-
-/** For `FileStorage.downloadFile`, which writes to disk without passing through JavaScript. */
-export function buildDownloadRequest(
-  api: ApiClient,
-  mediaId: string,
-): { url: string; headers: Record<string, string> } {
-  return {
-    url: api.http.getUri({ url: `/media/${mediaId}` }),
-    headers: { Authorization: `Bearer ${api.getToken()}` },
-  };
-}

@@ -4,6 +4,7 @@ import capitalize from 'lodash/capitalize';
 import castArray from 'lodash/castArray';
 import { getTagTemplate } from '../../constants/tagTemplates';
 import { formatCalendarDate, formatWeekDay } from '../../domain/calendar';
+import { getSubjectColorName } from '../../domain/classes';
 import { parseRichTextBlocks } from '../../domain/plans/richTextBlocks';
 import { ROLE_LABELS } from '../../domain/roles';
 import { CODE_TYPE_NAMES, TARGET_TYPE_NAMES } from '../../domain/tags/tagNames';
@@ -56,7 +57,7 @@ export const FIELD_FORMATS: Readonly<Record<string, FieldFormat>> = {
   codeType: { label: 'Code', formatValue: createNameFormatter(CODE_TYPE_NAMES) },
   copies: { label: 'Copies' },
   coverMediaId: { label: 'Cover', formatValue: () => 'A picture' },
-  colour: { label: 'Colour' },
+  colour: { label: 'Colour', formatValue: getSubjectColorName },
   date: { label: 'Date', formatValue: formatDate },
   slotId: { label: 'Period', reference: 'slots' },
   day: { label: 'Day', formatValue: day => formatWeekDay(Number(day), 'long') },

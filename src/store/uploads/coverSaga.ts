@@ -1,6 +1,6 @@
 import { buffers, channel, type Channel } from 'redux-saga';
 import { call, fork, put, select, take, takeEvery, type SagaGenerator } from 'typed-redux-saga';
-import { buildDownloadRequest } from '../../services/mediaRequests';
+import { buildDownloadRequest } from '../../services/apiClient';
 import { selectIsOnline } from '../selectors/sync';
 import type { RootState, StoreServices } from '../types';
 import { coverLoaded, coverRequested } from './coversSlice';
@@ -21,7 +21,7 @@ function* downloadQueuedCovers(
       continue;
     }
     activeIds.add(mediaId);
-    const request = buildDownloadRequest(api, mediaId);
+    const request = buildDownloadRequest(api, `/media/${mediaId}`);
     // A failure leaves the drawn cover in place, and `useCoverUri` asks again later.
     const file = yield* call(() =>
       platform.files.downloadFile(getCoverReference(mediaId), request).catch(() => null),

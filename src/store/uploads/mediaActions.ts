@@ -3,7 +3,8 @@ import orderBy from 'lodash/orderBy';
 import unionBy from 'lodash/unionBy';
 import { v4 as createUuid } from 'uuid';
 import type { LocalFile } from '../../platform/FileStorage';
-import { buildDownloadRequest, fetchRecentPdfs } from '../../services/mediaRequests';
+import { buildDownloadRequest } from '../../services/apiClient';
+import { fetchRecentPdfs } from '../../services/mediaRequests';
 import { selectWorkspace, selectWorkspaceId } from '../selectors/session';
 import type { AppThunk } from '../types';
 import { getFileReference, type MediaFile } from './mediaFile';
@@ -79,7 +80,9 @@ export function openMediaFile(file: MediaFile): AppThunk<Promise<LocalFile>> {
   return async (_dispatch, _getState, { api, platform: { files } }) => {
     const reference = getFileReference(file);
     const localFile = await files.findFile(reference);
-    return localFile ?? files.downloadFile(reference, buildDownloadRequest(api, file.id));
+    return (
+      localFile ?? files.downloadFile(reference, buildDownloadRequest(api, `/media/${file.id}`))
+    );
   };
 }
 

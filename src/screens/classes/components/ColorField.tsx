@@ -4,10 +4,8 @@ import { PressableScale } from '../../../components/animations/PressableScale';
 import { Icon } from '../../../components/common/Icon';
 import { Field } from '../../../components/forms/Field';
 import { radii, sizes, spacing, subjectColors } from '../../../constants/theme';
+import { getSubjectColorName } from '../../../domain/classes';
 import { useTheme } from '../../../hooks/useTheme';
-
-/** In the order of `subjectColors`. */
-const COLOR_NAMES = ['Indigo', 'Blue', 'Green', 'Amber', 'Pink', 'Violet', 'Teal'];
 
 interface ColorFieldProps {
   value: string;
@@ -19,11 +17,11 @@ export function ColorField({ value, onChange }: ColorFieldProps): ReactElement {
   return (
     <Field label="Colour">
       <View role="radiogroup" aria-label="Colour" style={styles.swatches}>
-        {subjectColors.map((color, index) => (
+        {subjectColors.map(color => (
           <PressableScale
             key={color}
             role="radio"
-            label={COLOR_NAMES[index] ?? color}
+            label={getSubjectColorName(color)}
             aria-checked={color === value}
             onPress={() => onChange(color)}
             style={[styles.swatch, { backgroundColor: color }]}
