@@ -55,7 +55,7 @@ describe('buildTimetableHtml', () => {
     expect(listRows(html)).toEqual([
       'Whole school: Tuesday Riverside · Timetable',
       '|08:00–08:45',
-      '3A|Art Tom Reed',
+      '3A|Art T. Reed',
       '4B|',
     ]);
   });

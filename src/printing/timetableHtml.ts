@@ -6,6 +6,7 @@ import { formatWeekDay } from '../domain/calendar';
 import { filterLessons, getCounterpartName } from '../domain/timetable/scope';
 import { hasSameTimes, listDayPeriods } from '../domain/timetable/slots';
 import type { Lesson, TimeRange, TimetableScope } from '../domain/timetable/types';
+import { abbreviateName } from '../domain/timetable/wording';
 import type { ClassGroup, TimeSlot } from '../types/records';
 import { escapeHtml } from './escapeHtml';
 import { buildHtmlDocument } from './htmlDocument';
@@ -37,12 +38,14 @@ th, td { border: 0.2mm solid ${colors.fieldBorder}; padding: 1mm; text-align: ce
 th, b { font-weight: 700; }
 b, small { display: block; }
 small { font-size: 0.9em; font-weight: 500; }
-col:first-child { width: 24mm; }
+col:first-child { width: 28mm; }
 .title { border: none; padding: 0 0 3mm; text-align: start; font-size: 16pt; color: ${colors.primary}; }
 .title small { font-size: 9pt; color: ${colors.textMuted}; }
 .headings th { background: ${colors.primaryTint}; }
 .break { background: ${colors.background}; color: ${colors.textMuted}; }
+small bdi { display: inline-block; max-width: 100%; }
 .school { font-size: 7pt; }
+.school col:first-child { width: 16mm; }
 .school td, .school tbody th { padding: 0.5mm; }
 .spacious { font-size: 10pt; }
 .spacious .period { height: 16mm; }
@@ -56,7 +59,11 @@ function buildLessonCell(lesson: Lesson | undefined, scope: TimetableScope): str
     return '<td class="period"></td>';
   }
   const tint = getTint(lightTheme, lesson.subjectColor);
-  const details = compact([getCounterpartName(lesson, scope), lesson.entry.room]);
+  const counterpart =
+    scope.kind === 'school'
+      ? abbreviateName(lesson.teacherName)
+      : getCounterpartName(lesson, scope);
+  const details = compact([counterpart, lesson.entry.room]);
   return `<td class="period" style="background: ${tint.background}; color: ${tint.text}">
 <b dir="auto">${escapeHtml(lesson.subjectName)}</b>
 <small>${details.map(text => `<bdi>${escapeHtml(text)}</bdi>`).join(' · ')}</small></td>`;

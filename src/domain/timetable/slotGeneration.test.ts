@@ -3,7 +3,12 @@ import chunk from 'lodash/chunk';
 import sortBy from 'lodash/sortBy';
 import zipWith from 'lodash/zipWith';
 import { formatMinutes, parseMinutes } from './minutes';
-import { type DaySettings, generateDaySlots, inferDaySettings } from './slotGeneration';
+import {
+  type DaySettings,
+  generateDaySlots,
+  inferDaySettings,
+  suggestBreakStart,
+} from './slotGeneration';
 import { getDurationMin } from './slots';
 
 const MORNING: DaySettings = {
@@ -115,6 +120,12 @@ describe('generateDaySlots', () => {
 
       expect(Math.max(...gaps)).toBeLessThan(20);
     });
+  });
+});
+
+describe('suggestBreakStart', () => {
+  it('suggests a boundary between the periods after the last break', () => {
+    expect(suggestBreakStart(generateDaySlots(MORNING))).toBe('11:15');
   });
 });
 

@@ -41,6 +41,14 @@ describe('Quick fill', () => {
     ]);
   });
 
+  it('asks for a missing choice before adding a lesson', async () => {
+    await renderTimetable({ route: ['BulkAssign', { classId: CLASS_3A.id, teacherId: USER_ID }] });
+
+    await pressButton('Monday at 08:45 · Free');
+
+    expect(await screen.findByText('Choose a subject.')).toBeOnTheScreen();
+  });
+
   it('names the clash of a busy period', async () => {
     await renderBulkAssign();
 

@@ -12,6 +12,7 @@ import { useAppSelector } from '../../hooks/useAppStore';
 import { selectSchool } from '../../store/selectors/session';
 import { selectLessonsBySlotId, selectSlots } from '../../store/selectors/timetable';
 import type { ScreenProps } from '../../types/navigation';
+import type { TimeSlot } from '../../types/records';
 import { AdminOnly } from './components/AdminOnly';
 import { AssignmentFields } from './components/AssignmentFields';
 import { BulkAssignCell } from './components/BulkAssignCell';
@@ -26,19 +27,23 @@ export function BulkAssignScreen({ navigation, route }: ScreenProps<'BulkAssign'
   const lessonsBySlotId = useAppSelector(selectLessonsBySlotId);
   const { control, draft, addedIds, togglePeriod, undoLastEntry } = useBulkAssign(route.params);
 
+  const renderPeriod = (slot: TimeSlot): ReactElement => {
+    const lessons = lessonsBySlotId[slot.id] ?? [];
+    return (
+      <BulkAssignCell
+        slot={slot}
+        lessons={lessons}
+        draft={draft}
+        addedIds={lessons.map(({ entry }) => entry.id).filter(id => addedIds.includes(id))}
+        onToggle={togglePeriod}
+      />
+    );
+  };
   const buildColumn = (day: number): GridColumn => ({
     key: String(day),
     heading: <ColumnHeading title={formatWeekDay(day, 'short')} />,
     slots: listDaySlots(slots, day),
-    renderPeriod: slot => (
-      <BulkAssignCell
-        slot={slot}
-        lessons={lessonsBySlotId[slot.id] ?? []}
-        draft={draft}
-        addedIds={addedIds}
-        onPress={() => togglePeriod(slot.id)}
-      />
-    ),
+    renderPeriod,
   });
 
   return (

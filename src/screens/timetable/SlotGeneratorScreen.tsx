@@ -18,6 +18,7 @@ import { selectIsOnline } from '../../store/selectors/sync';
 import type { ScreenProps } from '../../types/navigation';
 import { AdminOnly } from './components/AdminOnly';
 import { BreakFields } from './components/BreakFields';
+import { DayTimeline } from './components/DayTimeline';
 import { SlotList } from './components/SlotList';
 import { useSlotRegeneration } from './useSlotRegeneration';
 import { useSlotSettings } from './useSlotSettings';
@@ -57,6 +58,7 @@ export function SlotGeneratorScreen({ navigation }: ScreenProps<'SlotGenerator'>
           </Footer>
         }
       >
+        <DayTimeline slots={previewSlots} />
         <ScrollContent>
           {!isOnline && (
             <Notice

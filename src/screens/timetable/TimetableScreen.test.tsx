@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { buildPlan } from '../../../test/recordBuilders';
 import {
   buildMathsEntry,
@@ -69,6 +69,16 @@ describe("a teacher's timetable", () => {
     expect(app.getCurrentRoute()?.params).toMatchObject({
       lesson: { date: '2027-01-18', slotId: MONDAY_FIRST.id },
     });
+  });
+
+  it('offers a retry when the PDF cannot be made', async () => {
+    const { platform } = await renderOwnWeek();
+    platform.pdf.generatePdf.mockRejectedValueOnce(new Error('No space left on device'));
+    await pressButton('Share as PDF');
+
+    await pressButton('Retry');
+
+    await waitFor(() => expect(platform.shareSheet.shareFile).toHaveBeenCalledTimes(1));
   });
 
   it('says so when they have no lessons', async () => {

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Notice } from '../../components/common/Notice';
 import { SegmentedControl } from '../../components/common/SegmentedControl';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollContent } from '../../components/layout/ScrollContent';
@@ -25,7 +26,7 @@ const MODE_OPTIONS: { value: ViewMode; label: string }[] = [
 
 export function TimetableScreen({ navigation }: ScreenProps<'Timetable'>): ReactElement {
   const view = useTimetableView();
-  const sharePdf = useTimetablePdf(view);
+  const { isGenerating, sharePdf, cancelSharing } = useTimetablePdf(view);
   const refreshControl = useRefreshControl();
   const ownLessons = useAppSelector(selectOwnLessons);
   const { isAdmin } = view;
@@ -66,6 +67,13 @@ export function TimetableScreen({ navigation }: ScreenProps<'Timetable'>): React
     >
       <View style={styles.controls}>
         <RejectionNotice />
+        {isGenerating && (
+          <Notice
+            icon="document-text"
+            message="Making the PDF…"
+            action={{ label: 'Cancel', onPress: cancelSharing }}
+          />
+        )}
         <SegmentedControl
           label="View"
           options={MODE_OPTIONS}

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
+import { useCallback, useRef } from 'react';
 import { useForm, type Control } from 'react-hook-form';
 import {
   assignmentSchema,
@@ -11,7 +11,7 @@ import { useAppSelector, useAppStore } from '../../hooks/useAppStore';
 import { useRecordActions } from '../../hooks/useRecordActions';
 import { usePlatform } from '../../hooks/useServices';
 import { useToast } from '../../hooks/useToast';
-import { selectLessons } from '../../store/selectors/timetable';
+import { selectLessons, selectLessonsBySlotId } from '../../store/selectors/timetable';
 import type { RootStackParamList } from '../../types/navigation';
 
 interface BulkAssign {
@@ -32,11 +32,11 @@ export function useBulkAssign({
   const toast = useToast();
   const { haptics } = usePlatform();
   const { createRecord, deleteRecords } = useRecordActions();
-  const entriesById = new Map(useAppSelector(selectLessons).map(({ entry }) => [entry.id, entry]));
-  const [createdIds, setCreatedIds] = useState<string[]>([]);
-  const addedEntries = createdIds.flatMap(id => entriesById.get(id) ?? []);
-  const { control, handleSubmit, watch } = useForm({
+  const lessons = useAppSelector(selectLessons);
+  const createdIds = useRef<string[]>([]);
+  const { control, getValues, trigger, watch } = useForm({
     resolver: zodResolver(assignmentSchema),
+    mode: 'onChange',
     defaultValues: {
       classId: classId ?? null,
       subjectId: null,
@@ -44,34 +44,38 @@ export function useBulkAssign({
       room: '',
     },
   });
-  const draft = watch();
 
-  const addEntry = (slotId: string, assignment: Assignment): void => {
-    const values = { ...assignment, slotId };
-    // Validation is asynchronous, so a second tap can arrive before the first has rendered.
-    const clash = findClash(selectLessons(store.getState()), values);
-    if (clash) {
-      toast.showError(describeClash(clash.kind, clash.lesson));
-      return;
-    }
-    const { id } = createRecord('entries', values);
-    setCreatedIds(ids => [...ids, id]);
-    haptics.trigger('success');
-  };
-  const togglePeriod = (slotId: string): void => {
-    const added = addedEntries.find(
-      entry => entry.slotId === slotId && entry.classId === draft.classId,
-    );
-    if (added) {
-      deleteRecords('entries', [added]);
-    } else {
-      void handleSubmit(assignment => addEntry(slotId, assignment))();
-    }
-  };
+  // Reads the form and the store when called, so that it keeps its identity for the memoised cells.
+  const togglePeriod = useCallback(
+    (slotId: string): void => {
+      const assignment = assignmentSchema.safeParse(getValues()).data;
+      if (!assignment) {
+        void trigger();
+        return;
+      }
+      const slotLessons = selectLessonsBySlotId(store.getState())[slotId] ?? [];
+      const classEntry = slotLessons.find(
+        ({ entry }) => entry.classId === assignment.classId,
+      )?.entry;
+      const clash = findClash(slotLessons, { ...assignment, slotId });
+      if (classEntry && createdIds.current.includes(classEntry.id)) {
+        deleteRecords('entries', [classEntry]);
+      } else if (clash) {
+        toast.showError(describeClash(clash.kind, clash.lesson));
+      } else {
+        const { id } = createRecord('entries', { ...assignment, slotId });
+        createdIds.current.push(id);
+        haptics.trigger('success');
+      }
+    },
+    [createRecord, deleteRecords, getValues, haptics, store, toast, trigger],
+  );
 
+  const entriesById = new Map(lessons.map(({ entry }) => [entry.id, entry]));
+  const addedEntries = createdIds.current.flatMap(id => entriesById.get(id) ?? []);
   return {
     control,
-    draft,
+    draft: watch(),
     addedIds: addedEntries.map(({ id }) => id),
     togglePeriod,
     undoLastEntry: () => deleteRecords('entries', addedEntries.slice(-1)),

@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { getWeekDay } from '../../domain/calendar';
 import { useAppStore } from '../../hooks/useAppStore';
 import { usePdfFiles } from '../../hooks/usePdfFiles';
@@ -11,7 +11,13 @@ import { selectSchool } from '../../store/selectors/session';
 import { selectLessons } from '../../store/selectors/timetable';
 import type { TimetableView } from './useTimetableView';
 
-/** Returns a function that opens the share sheet with a PDF of `view`. */
+interface TimetablePdf {
+  isGenerating: boolean;
+  /** Opens the share sheet with a PDF of the view. */
+  sharePdf(): Promise<void>;
+  cancelSharing(): void;
+}
+
 export function useTimetablePdf({
   scope,
   scopeName,
@@ -19,12 +25,14 @@ export function useTimetablePdf({
   mode,
   date,
   weekDays,
-}: TimetableView): () => Promise<void> {
+}: TimetableView): TimetablePdf {
   const store = useAppStore();
   const { files, shareSheet, crashReporter } = usePlatform();
   const { createPdf } = usePdfFiles();
   const toast = useToast();
-  const isSharing = useRef(false);
+  const [isGenerating, setIsGenerating] = useState(false);
+  const abortController = useRef<AbortController | null>(null);
+  useEffect(() => () => abortController.current?.abort(), []);
 
   const buildHtml = async (): Promise<string> => {
     const state = store.getState();
@@ -40,11 +48,15 @@ export function useTimetablePdf({
     return buildTimetableHtml(timetable, await loadPrintFonts(files));
   };
 
+  const cancelSharing = (): void => {
+    abortController.current?.abort();
+    setIsGenerating(false);
+  };
   const sharePdf = async (): Promise<void> => {
-    if (isSharing.current) {
-      return;
-    }
-    isSharing.current = true;
+    cancelSharing();
+    const controller = new AbortController();
+    abortController.current = controller;
+    setIsGenerating(true);
     try {
       const file = await createPdf({
         kind: 'timetable',
@@ -53,13 +65,15 @@ export function useTimetablePdf({
         pageWidthMm: TIMETABLE_PAGE.widthMm,
         pageHeightMm: TIMETABLE_PAGE.heightMm,
       });
-      await shareSheet.shareFile(file);
+      if (!controller.signal.aborted) {
+        setIsGenerating(false);
+        await shareSheet.shareFile(file);
+      }
     } catch (error) {
       crashReporter.recordError(error, 'timetablePdf');
+      setIsGenerating(false);
       toast.showError("The PDF couldn't be made.", { label: 'Retry', onPress: sharePdf });
-    } finally {
-      isSharing.current = false;
     }
   };
-  return sharePdf;
+  return { isGenerating, sharePdf, cancelSharing };
 }

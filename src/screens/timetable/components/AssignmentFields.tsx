@@ -6,6 +6,7 @@ import { ClassField, SubjectField } from '../../../components/forms/SchoolFields
 import { SelectField } from '../../../components/forms/SelectField';
 import { FormTextField } from '../../../components/forms/TextField';
 import { MAX_NAME_LENGTH } from '../../../constants/limits';
+import { accents } from '../../../constants/theme';
 import type { Assignment, AssignmentInput } from '../../../domain/timetable/assignmentSchema';
 import type { Lesson } from '../../../domain/timetable/types';
 import { describeAvailability } from '../../../domain/timetable/wording';
@@ -34,6 +35,7 @@ export function AssignmentFields({
       value: id,
       label: displayName,
       description: concurrentLessons && describeAvailability(findLesson('teacherId', id)),
+      color: concurrentLessons && (findLesson('teacherId', id) ? accents.danger : accents.success),
     }),
   );
 

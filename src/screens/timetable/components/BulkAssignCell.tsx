@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import isEqual from 'lodash/isEqual';
+import { memo, type ReactElement } from 'react';
 import { accents } from '../../../constants/theme';
 import { joinDetails } from '../../../domain/text';
 import { findClash, findLessonInSameRoom } from '../../../domain/timetable/clashes';
@@ -17,18 +18,20 @@ interface BulkAssignCellProps {
   /** Every lesson of `slot`. */
   lessons: readonly Lesson[];
   draft: Omit<EntryDraft, 'slotId'>;
+  /** The entries of `lessons` that were added on this screen. */
   addedIds: readonly string[];
-  onPress(): void;
+  onToggle(slotId: string): void;
 }
 
 /** Shows the class's lesson, or that the teacher is with another class, or that both are free. */
-export function BulkAssignCell({
+function BulkAssignCellContent({
   slot,
   lessons,
   draft,
   addedIds,
-  onPress,
+  onToggle,
 }: BulkAssignCellProps): ReactElement {
+  const onPress = (): void => onToggle(slot.id);
   const candidate = { ...draft, slotId: slot.id };
   const classLesson = lessons.find(({ entry }) => entry.classId === draft.classId);
   const busyLesson = classLesson ?? findClash(lessons, candidate)?.lesson;
@@ -67,3 +70,6 @@ export function BulkAssignCell({
   const lines = isRoomTaken ? ['Room', 'in use'] : [];
   return <GridCell label={label} lines={lines} icon="add" onPress={onPress} />;
 }
+
+// Compared by value, because each edit rebuilds every slot's list of lessons.
+export const BulkAssignCell = memo(BulkAssignCellContent, isEqual);

@@ -1,9 +1,11 @@
 import { useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { Button } from '../../../components/common/Button';
 import { Notice } from '../../../components/common/Notice';
 import type { ModalControls } from '../../../components/overlays/AppModal';
 import { BottomSheet } from '../../../components/overlays/BottomSheet';
+import { spacing } from '../../../constants/theme';
 import { formatWeekDay, getWeekDay } from '../../../domain/calendar';
 import { formatCount } from '../../../domain/text';
 import { buildDayCopy, type DayCopy } from '../../../domain/timetable/dayCopy';
@@ -66,12 +68,28 @@ export function DayCopySheet({
         />
       }
     >
-      <AppText color="textMuted">
-        Lessons are copied into free periods. Nothing is replaced.
-      </AppText>
-      <SingleDayField label="From" weekDays={weekDays} value={sourceDay} onChange={setSourceDay} />
-      <SingleDayField label="To" weekDays={targetDays} value={targetDay} onChange={setTargetDay} />
-      {warning ? <Notice tone="warning" message={warning} /> : null}
+      <ScrollView contentContainerStyle={styles.content}>
+        <AppText color="textMuted">
+          Lessons are copied into free periods. Nothing is replaced.
+        </AppText>
+        <SingleDayField
+          label="From"
+          weekDays={weekDays}
+          value={sourceDay}
+          onChange={setSourceDay}
+        />
+        <SingleDayField
+          label="To"
+          weekDays={targetDays}
+          value={targetDay}
+          onChange={setTargetDay}
+        />
+        {warning ? <Notice tone="warning" message={warning} /> : null}
+      </ScrollView>
     </BottomSheet>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md },
+});

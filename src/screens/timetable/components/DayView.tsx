@@ -62,6 +62,7 @@ function DayContent({ view }: { view: TimetableView }): ReactElement {
   return (
     <ScheduleGrid
       columns={columns}
+      minVisibleColumnCount={3}
       currentSlot={date === view.today ? view.currentSlot : undefined}
     />
   );
@@ -88,6 +89,7 @@ export function DayView({ view }: { view: TimetableView }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  days: { flexDirection: 'row', paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
+  // Seven touch targets need more than the width inside the gutter of a small phone.
+  days: { flexDirection: 'row', paddingHorizontal: spacing.xs + 2, paddingBottom: spacing.sm },
   day: { flex: 1 },
 });

@@ -74,6 +74,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   free: { borderWidth: 1, borderStyle: 'dashed', borderColor: `${colors.fieldBorder}80` },
   highlighted: { boxShadow: `inset 0px 0px 0px 2px ${colors.primary}` },
-  line: { maxWidth: '100%', paddingHorizontal: 1, letterSpacing: -0.3 },
+  line: { maxWidth: '100%', paddingHorizontal: 2, letterSpacing: -0.3 },
   title: { fontFamily: fonts.bold },
 }));

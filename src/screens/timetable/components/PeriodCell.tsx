@@ -45,7 +45,7 @@ export function PeriodCell({
       ])}
       accent={lesson.subjectColor}
       lines={compact([subjectName, counterpart, scope.kind !== 'teacher' && entry.room])}
-      icon={status?.icon}
+      icon={scope.kind === 'teacher' ? status?.icon : undefined}
       isHighlighted={isCurrent}
       onPress={onPress}
     />

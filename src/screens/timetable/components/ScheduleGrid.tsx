@@ -30,6 +30,8 @@ interface ScheduleGridProps {
   currentSlot?: TimeSlot;
   /** The column that is scrolled into view at first. */
   initialColumnIndex?: number;
+  /** Five by default, so that a phone shows Monday to Friday at once. */
+  minVisibleColumnCount?: number;
 }
 
 /** Columns of slots that scroll both ways beneath fixed headings and beside fixed times. */
@@ -37,8 +39,9 @@ export function ScheduleGrid({
   columns,
   currentSlot,
   initialColumnIndex = 0,
+  minVisibleColumnCount = 5,
 }: ScheduleGridProps): ReactElement {
-  const metrics = useGridMetrics(columns.length);
+  const metrics = useGridMetrics(columns.length, minVisibleColumnCount);
   const { columnWidth, timeColumnWidth, visibleColumnCount } = metrics;
   const { paddingBottom } = useContentPadding({});
   const axis = buildTimeAxis(uniq(columns.flatMap(column => column.slots)), metrics);

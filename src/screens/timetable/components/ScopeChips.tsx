@@ -1,8 +1,8 @@
+import countBy from 'lodash/countBy';
 import type { ReactElement } from 'react';
 import { Chip, ChipRow } from '../../../components/common/Chip';
 import { FilterChip } from '../../../components/forms/FilterChip';
 import { formatCount } from '../../../domain/text';
-import { filterLessons } from '../../../domain/timetable/scope';
 import type { TimetableScope } from '../../../domain/timetable/types';
 import { useAppSelector } from '../../../hooks/useAppStore';
 import { selectClasses, selectMembers } from '../../../store/selectors/school';
@@ -15,9 +15,9 @@ interface ScopeChipsProps {
 
 export function ScopeChips({ scope, onChange }: ScopeChipsProps): ReactElement {
   const classes = useAppSelector(selectClasses);
-  const lessons = useAppSelector(selectLessons);
+  const lessonCounts = countBy(useAppSelector(selectLessons), ({ entry }) => entry.teacherId);
   const teacherOptions = useAppSelector(selectMembers).map(({ id, displayName }) => {
-    const lessonCount = filterLessons(lessons, { kind: 'teacher', teacherId: id }).length;
+    const lessonCount = lessonCounts[id] ?? 0;
     return {
       value: id,
       label: displayName,

@@ -8,6 +8,10 @@ import { formatDateRange, getSchoolWeek } from '../../../domain/calendar';
 import type { TimetableView } from '../useTimetableView';
 
 export function WeekSwitcher({ view }: { view: TimetableView }): ReactElement {
+  // Only plans differ between weeks, and the whole school's view shows none.
+  if (view.scope.kind === 'school' && view.isInitialWeek) {
+    return <View style={styles.spacer} />;
+  }
   return (
     <View style={styles.row}>
       <IconButton
@@ -44,5 +48,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.sm,
   },
+  spacer: { height: spacing.xs },
   range: { flexShrink: 1 },
 });

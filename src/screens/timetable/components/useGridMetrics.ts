@@ -7,8 +7,7 @@ export const CELL_GAP = spacing.xs;
 export const GRID_INSET = spacing.sm;
 
 const TIME_COLUMN_WIDTH = 44;
-const COMFORTABLE_COLUMN_WIDTH = 84;
-const MIN_VISIBLE_COLUMN_COUNT = 5;
+const COMFORTABLE_COLUMN_WIDTH = 96;
 /** The visible part of the next column, which shows that the grid scrolls. */
 const OVERFLOW_FRACTION = 0.25;
 
@@ -18,17 +17,14 @@ interface GridSizes extends GridMetrics {
   visibleColumnCount: number;
 }
 
-/** Fits at least five columns across the window, and grows rows with the system's text size. */
-export function useGridMetrics(columnCount: number): GridSizes {
+/** Fits at least `minVisibleCount` columns across the window, and grows rows with the system's text size. */
+export function useGridMetrics(columnCount: number, minVisibleCount: number): GridSizes {
   const { width, fontScale } = useWindowDimensions();
   const { left, right } = useSafeAreaInsets();
   const scale = Math.max(1, Math.min(fontScale, MAX_FONT_SCALE));
   const timeColumnWidth = TIME_COLUMN_WIDTH * scale;
   const availableWidth = width - left - right - GRID_INSET * 2 - timeColumnWidth;
-  const capacity = Math.max(
-    MIN_VISIBLE_COLUMN_COUNT,
-    Math.floor(availableWidth / COMFORTABLE_COLUMN_WIDTH),
-  );
+  const capacity = Math.max(minVisibleCount, Math.floor(availableWidth / COMFORTABLE_COLUMN_WIDTH));
   const visibleColumnCount = Math.min(columnCount, capacity);
   return {
     periodHeight: 68 * scale,
