@@ -32,7 +32,8 @@ function filterByTerm(entries: readonly BookEntry[], term: string): readonly Boo
 export function createBookSearch(query: string): BookSearch {
   const digits = compactIsbn(query);
   if (!ISBN_FRAGMENT_PATTERN.test(digits)) {
-    const terms = splitSearchTerms(query);
+    // The longest term is usually the rarest, and leaves the fewest entries for the others.
+    const terms = splitSearchTerms(query).sort((first, second) => second.length - first.length);
     return entries => terms.reduce(filterByTerm, entries);
   }
   // An ISBN-10 is stored as its ISBN-13. Other digits may be a title, such as "1914-1918".

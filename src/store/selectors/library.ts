@@ -123,7 +123,9 @@ export const selectLibraryResults = createSelector(
     const groups =
       rules.groupField && buildBookGroups(entriesByValue, rules.groupField, groupNames);
     return {
-      entries: concatAll(groups?.map(group => group.entries) ?? [...entriesByValue.values()]),
+      entries: groups
+        ? concatAll(groups.map(group => group.entries))
+        : (entriesByValue.get(null) ?? []),
       groups,
       otherClassCount: sumBy(partitions, partition => partition.otherClassEntries.length),
     };
