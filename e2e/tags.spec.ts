@@ -5,7 +5,7 @@ import { scanCode } from './support/camera';
 import { goOffline, goOnline } from './support/device';
 import { expect, test } from './support/fixtures';
 import { openMenuItem, pressButton } from './support/navigation';
-import { decodePdfCodes, readPdfText } from './support/pdf';
+import { decodePdfCodes, type PdfCode, readPdfText } from './support/pdf';
 import { capturePrintedPdf } from './support/systemDialogs';
 import { chooseOption, createClassWithBook, startBookLabel, STUDENT_NAMES } from './support/tags';
 
@@ -18,6 +18,16 @@ async function printStudentTag(page: Page): Promise<Buffer> {
   await pressButton(page, 'Print tag');
   await pressButton(page, 'Print');
   return (await capturePrintedPdf(page)).content;
+}
+
+async function sendClassSetToPrinter(page: Page): Promise<void> {
+  await pressButton(page, 'Print 28 tags');
+  await pressButton(page, 'Print');
+}
+
+async function scanPrintedCode(page: Page, code: PdfCode | undefined): Promise<void> {
+  await openMenuItem(page, 'Scan');
+  await scanCode(page, code?.text ?? '');
 }
 
 async function listTagStates({ api }: TestUser): Promise<string[]> {
@@ -60,8 +70,7 @@ for (const [description, isbn] of [
     await startBookLabel(page);
     const [code] = await decodePdfCodes(await printStudentTag(page));
 
-    await openMenuItem(page, 'Scan');
-    await scanCode(page, code?.text ?? '');
+    await scanPrintedCode(page, code);
 
     await expect(page.getByRole('heading', { name: STUDENT_NAME })).toBeVisible();
   });
@@ -74,8 +83,7 @@ test("acceptance check 6: one QR code of a class set opens that student's tag", 
   await createClassWithBook(teacher);
   const page = await openDevice(teacher);
   await startBookLabel(page);
-  await pressButton(page, 'Print 28 tags');
-  await pressButton(page, 'Print');
+  await sendClassSetToPrinter(page);
   const codes = await decodePdfCodes((await capturePrintedPdf(page)).content);
   const codesInSheetOrder = sortBy(
     codes,
@@ -83,8 +91,7 @@ test("acceptance check 6: one QR code of a class set opens that student's tag", 
     'centerXMm',
   );
 
-  await openMenuItem(page, 'Scan');
-  await scanCode(page, codesInSheetOrder[STUDENT_NAMES.indexOf(STUDENT_NAME)]?.text ?? '');
+  await scanPrintedCode(page, codesInSheetOrder[STUDENT_NAMES.indexOf(STUDENT_NAME)]);
 
   await expect(page.getByRole('heading', { name: STUDENT_NAME })).toBeVisible();
 });
@@ -102,8 +109,7 @@ test('from Home, 28 named labels reach the print dialog in 8 taps or fewer', asy
   await pressButton(page, 'New Tag');
   await pressButton(page, /^Book label,/);
   await chooseOption(page, /^Book:/, /Charlotte's Web/);
-  await pressButton(page, 'Print 28 tags');
-  await pressButton(page, 'Print');
+  await sendClassSetToPrinter(page);
 
   await expect(page.getByRole('dialog', { name: 'System print dialog' })).toBeVisible();
   expect(tapCount).toBe(6);
@@ -115,8 +121,7 @@ test('cancelling the print of 28 drafts keeps them drafts', async ({ teacher, op
   await createClassWithBook(teacher);
   const page = await openDevice(teacher);
   await startBookLabel(page);
-  await pressButton(page, 'Print 28 tags');
-  await pressButton(page, 'Print');
+  await sendClassSetToPrinter(page);
 
   await capturePrintedPdf(page, 'cancelled');
 

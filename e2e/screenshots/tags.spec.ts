@@ -47,6 +47,11 @@ test('a class set from template to print', async ({ teacher, openDevice }) => {
   await pressButton(page, 'Print');
   await expect(page.getByText('Making the PDF')).toBeVisible();
   await takeScreenshots(page, 'tags-print-progress');
+  await pressButton(page, 'Cancel');
+  await pressButton(page, 'Back');
+  await pressButton(page, /^Amara Brooks/);
+  await pressButton(page, /^Charlotte's Web/);
+  await takeScreenshots(page, 'tags-book-section');
 });
 
 test('the tags of a school', async ({ openDevice }) => {
