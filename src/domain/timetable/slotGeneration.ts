@@ -11,7 +11,7 @@ export const MIN_PERIOD_MIN = 20;
 export const MAX_PERIOD_MIN = 120;
 export const MAX_SLOTS_PER_DAY = 14;
 
-export interface BreakSettings {
+interface BreakSettings {
   start: string;
   durationMin: number;
 }

@@ -13,7 +13,7 @@ export interface RetimingRequest extends TimeRange {
   shiftsLaterSlots: boolean;
 }
 
-export type Retiming = { changedSlots: TimeSlot[]; error?: never } | { error: string };
+type Retiming = { changedSlots: TimeSlot[]; error?: never } | { error: string };
 
 function shiftTime(time: string, shiftMin: number): string {
   return formatMinutes(parseMinutes(time) + shiftMin);
