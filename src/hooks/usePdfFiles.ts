@@ -5,9 +5,9 @@ import { addMediaFile } from '../store/uploads/mediaActions';
 import { useAppDispatch } from './useAppStore';
 import { usePlatform } from './useServices';
 
-interface PdfFileRequest extends PdfRequest {
+export interface PdfFileRequest extends PdfRequest {
   /** The whole school can open a `label_sheet`; the other kinds are their owner's alone. */
-  kind: 'label_sheet' | 'plan_export' | 'timetable';
+  kind: 'label_sheet' | 'plan_export' | 'timetable' | 'progress_report';
 }
 
 interface PdfFiles {

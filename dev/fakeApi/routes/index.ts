@@ -9,6 +9,7 @@ import { RECORD_ROUTES } from './records';
 import { SCHOOL_ROUTES } from './schools';
 import { SLOT_ROUTES } from './slots';
 import { SYNC_ROUTES } from './sync';
+import { USAGE_ROUTES } from './usage';
 
 // The first match wins, so RECORD_ROUTES stays last: `/books/:id` would match `/books/export`.
 export const ROUTES: Route[] = [
@@ -21,5 +22,6 @@ export const ROUTES: Route[] = [
   ...SCHOOL_ROUTES,
   ...SLOT_ROUTES,
   ...SYNC_ROUTES,
+  ...USAGE_ROUTES,
   ...RECORD_ROUTES,
 ];

@@ -10,7 +10,7 @@ const SHARED_KINDS = ['cover', 'label_sheet'];
 const uploadSchema = z.object({
   file: z.instanceof(Blob),
   id: z.uuid(),
-  kind: z.enum(['cover', 'label_sheet', 'plan_export', 'timetable', 'document']),
+  kind: z.enum(['cover', 'label_sheet', 'plan_export', 'timetable', 'progress_report', 'document']),
   fileName: z.string(),
   isLandscape: z.stringbool().default(false),
 });

@@ -1,5 +1,7 @@
 from datetime import UTC, date, datetime
+from functools import cache
 from typing import Annotated
+from zoneinfo import available_timezones
 
 from pydantic import (
     AfterValidator,
@@ -32,6 +34,15 @@ def convert_blank_to_none(value: str | None) -> str | None:
     return value or None
 
 
+list_time_zones = cache(available_timezones)
+
+
+def check_time_zone(time_zone: str) -> str:
+    if time_zone not in list_time_zones():
+        raise ValueError("timeZone must be an IANA name, such as Europe/London")
+    return time_zone
+
+
 Text = Annotated[str, StringConstraints(strip_whitespace=True, pattern=NO_NUL_PATTERN)]
 Name = Annotated[Text, StringConstraints(min_length=1, max_length=MAX_NAME_LENGTH)]
 Title = Annotated[Text, StringConstraints(min_length=1, max_length=MAX_TITLE_LENGTH)]
@@ -48,4 +59,5 @@ Timestamp = Annotated[
     AwareDatetime,
     Field(ge=datetime(1970, 1, 1, tzinfo=UTC), lt=datetime(3000, 1, 1, tzinfo=UTC)),
 ]
+TimeZoneName = Annotated[str, AfterValidator(check_time_zone)]
 WeekDay = Annotated[int, Field(ge=1, le=7, description="ISO weekday; Monday is 1.")]

@@ -7,7 +7,9 @@ from pydantic import Field, StringConstraints, computed_field
 
 from classmark.core.schemas import ApiModel, Text
 
-MediaKind = Literal["cover", "label_sheet", "plan_export", "timetable", "document"]
+MediaKind = Literal[
+    "cover", "label_sheet", "plan_export", "timetable", "progress_report", "document"
+]
 
 
 class MediaDescription(ApiModel):

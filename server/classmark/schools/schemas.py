@@ -1,38 +1,27 @@
 from datetime import date, datetime
-from functools import cache
 from typing import Literal
 from uuid import UUID
-from zoneinfo import available_timezones
 
 from pydantic import Field, computed_field, field_validator
 
 from classmark.core.codes import OneTimeCode
-from classmark.core.schemas import ApiModel, CalendarDate, Name, WeekDay
+from classmark.core.schemas import ApiModel, CalendarDate, Name, TimeZoneName, WeekDay
 from classmark.sync.schemas import MergeResult, RecordEdit, StoredRecord
 
 Role = Literal["admin", "teacher", "librarian"]
 InviteRole = Literal["teacher", "librarian"]
-
-list_time_zones = cache(available_timezones)
 
 
 class SchoolEdit(RecordEdit):
     name: Name
     term_start: CalendarDate
     week_days: list[WeekDay] = Field(min_length=1, max_length=7)
-    time_zone: str = "UTC"
+    time_zone: TimeZoneName = "UTC"
 
     @field_validator("week_days")
     @classmethod
     def sort_week_days(cls, week_days: list[int]) -> list[int]:
         return sorted(set(week_days))
-
-    @field_validator("time_zone")
-    @classmethod
-    def check_time_zone(cls, time_zone: str) -> str:
-        if time_zone not in list_time_zones():
-            raise ValueError("timeZone must be an IANA name, such as Europe/London")
-        return time_zone
 
 
 class SchoolRecord(StoredRecord):

@@ -7,7 +7,14 @@ from classmark.accounts.access import CurrentMember
 from classmark.sync import records
 from classmark.sync.schemas import Batch, BatchResult, Deletion, Page, PageRequest
 from classmark.usage.resource import EVENTS
-from classmark.usage.schemas import EventEdit, EventRecord, SavedEvent
+from classmark.usage.schemas import (
+    EventEdit,
+    EventRecord,
+    SavedEvent,
+    UsageSummary,
+    UsageSummaryRequest,
+)
+from classmark.usage.service import summarize_usage
 
 router = APIRouter(tags=["usage"])
 
@@ -17,6 +24,13 @@ async def list_events(
     context: CurrentMember, page: Annotated[PageRequest, Query()]
 ) -> Page[EventRecord]:
     return await records.list_records(context, EVENTS, page, EventRecord)
+
+
+@router.get("/events/summary")
+async def get_usage_summary(
+    context: CurrentMember, request: Annotated[UsageSummaryRequest, Query()]
+) -> UsageSummary:
+    return await summarize_usage(context, request)
 
 
 @router.get("/events/{event_id}")

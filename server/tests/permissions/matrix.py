@@ -104,6 +104,7 @@ MATRIX = {
     "PUT /entries/{entry_id}": ENTRY_WRITES,
     "DELETE /entries/{entry_id}": ENTRY_WRITES,
     "GET /events": ANY_MEMBER,
+    "GET /events/summary": ANY_MEMBER,
     "PUT /events": OWNER_WRITES,
     "GET /events/{event_id}": OWNER_AND_ADMINS,
     "PUT /events/{event_id}": OWNER_WRITES,

@@ -3,7 +3,7 @@ import type { StoredFileReference } from '../../platform/FileStorage';
 
 export const mediaFileSchema = z.object({
   id: z.string(),
-  kind: z.enum(['cover', 'label_sheet', 'plan_export', 'timetable', 'document']),
+  kind: z.enum(['cover', 'label_sheet', 'plan_export', 'timetable', 'progress_report', 'document']),
   fileName: z.string(),
   mimeType: z.string(),
   sizeBytes: z.number(),

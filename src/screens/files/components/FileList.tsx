@@ -81,8 +81,8 @@ export function FileList({ files, hasRefreshFailed, onRefresh }: FileListProps):
         }
         ListFooterComponent={
           <AppText variant="small" color="textMuted" isCentered style={styles.footer}>
-            PDFs are kept for 90 days. Your school can open label sheets; plans and timetables are
-            yours alone.
+            PDFs are kept for 90 days. Your school can open label sheets; your other files are yours
+            alone.
           </AppText>
         }
       />
