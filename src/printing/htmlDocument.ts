@@ -1,5 +1,16 @@
+import { lightTheme } from '../constants/theme';
 import { escapeHtml } from './escapeHtml';
 import type { PrintFonts } from './printFonts';
+
+/** Margin boxes print the page number where the web view supports them, and are ignored elsewhere. */
+export const PAGE_NUMBER_CSS = `
+@page {
+  @bottom-right {
+    content: counter(page) " / " counter(pages);
+    font: 500 8pt Inter, sans-serif;
+    color: ${lightTheme.colors.textMuted};
+  }
+}`;
 
 interface HtmlDocumentOptions {
   /** Plain text. */

@@ -1,16 +1,10 @@
 import { lightTheme } from '../constants/theme';
+import { PAGE_NUMBER_CSS } from './htmlDocument';
 
 const { colors } = lightTheme;
 
-/** Margin boxes print the page number where the web view supports them, and are ignored elsewhere. */
 export const PLAN_EXPORT_CSS = `
-@page {
-  @bottom-right {
-    content: counter(page) " / " counter(pages);
-    font: 500 8pt Inter, sans-serif;
-    color: ${colors.textMuted};
-  }
-}
+${PAGE_NUMBER_CSS}
 body { color: ${colors.text}; font-size: 9.5pt; line-height: 1.45; overflow-wrap: anywhere; }
 h1, h2, h3, h4, h5, p, ul, ol { margin: 0; }
 p, li { orphans: 3; widows: 3; }

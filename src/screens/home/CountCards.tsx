@@ -9,10 +9,10 @@ import { accents, spacing } from '../../constants/theme';
 import { toCalendarDate } from '../../domain/calendar';
 import { formatNumber } from '../../domain/text';
 import { useAppSelector } from '../../hooks/useAppStore';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useNow } from '../../hooks/useNow';
 import { selectBookCount, selectTaggedBookCount } from '../../store/selectors/books';
 import { selectPlanCountThisWeek } from '../../store/selectors/plans';
-import { useIsNarrowWindow } from './useIsNarrowWindow';
 
 const MIN_FIVE_DIGIT_COUNT = 10_000;
 

@@ -6,7 +6,7 @@ import { PressableCard } from '../../components/common/Card';
 import { Icon } from '../../components/common/Icon';
 import { sizes, spacing } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
-import { useIsNarrowWindow } from './useIsNarrowWindow';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 
 const QUICK_ACTIONS = [
   { label: 'Scan', icon: 'scan-outline', route: 'Scanner' },

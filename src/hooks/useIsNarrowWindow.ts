@@ -2,7 +2,7 @@ import { useWindowDimensions } from 'react-native';
 
 const MIN_REGULAR_WIDTH = 375;
 
-/** Whether three columns are tight, because of a small phone or large text. */
+/** Whether columns are tight, because of a small phone or large text. */
 export function useIsNarrowWindow(): boolean {
   const { width, fontScale } = useWindowDimensions();
   return width / fontScale < MIN_REGULAR_WIDTH;
