@@ -1,5 +1,6 @@
 import { seedBooks } from './books';
 import { seedClasses } from './classes';
+import { seedHistory } from './history';
 import { seedInvites } from './invites';
 import { seedPlans } from './plans';
 import { seedSchool, signUpAdminIfNew } from './school';
@@ -23,4 +24,5 @@ export async function seedSchoolOnce(apiUrl: string): Promise<void> {
   await seedTags({ school, staff, classes, students, books });
   const timetable = await seedTimetable(staff, classes, subjects);
   await seedPlans(staff, { timetable, subjects, books });
+  await seedHistory(staff, { timetable, subjects, books });
 }

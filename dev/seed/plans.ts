@@ -12,14 +12,14 @@ import type { Subjects } from './subjects';
 const UPCOMING_STATES = ['ready', 'ready', 'draft'] as const;
 const AI_PLAN_INTERVAL = 5;
 
-interface PlanSources {
+export interface PlanSources {
   timetable: SeededTimetable;
   subjects: Subjects;
   books: Schemas['BookRecord'][];
 }
 
 /** The first `planCount` lessons of the teacher's week that is `weekOffset` weeks from now. */
-function buildWeekPlans(
+export function buildWeekPlans(
   { timetable, subjects, books }: PlanSources,
   teacher: TestUser,
   [weekOffset, planCount]: [number, number],

@@ -147,3 +147,8 @@ export function getTint(theme: Theme, accent: string): Tint {
     text: theme.isDark ? mixColors(accent, '#FFFFFF', 0.45) : mixColors(accent, '#000000', 0.72),
   };
 }
+
+/** Lightens `accent` in the dark theme, so that a bar or ring keeps a contrast above 3. */
+export function getChartColor(theme: Theme, accent: string): string {
+  return theme.isDark ? mixColors(accent, '#FFFFFF', 0.6) : accent;
+}

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { AnalyticsScreen } from '../screens/analytics/AnalyticsScreen';
 import { ClassDetailScreen } from '../screens/classes/ClassDetailScreen';
 import { ClassesScreen } from '../screens/classes/ClassesScreen';
 import { RecentFilesScreen } from '../screens/files/RecentFilesScreen';
@@ -43,6 +44,7 @@ export function SchoolStack(): ReactElement {
       <Stack.Screen name="Scanner" component={ScannerScreen} />
       <Stack.Screen name="Classes" component={ClassesScreen} />
       <Stack.Screen name="ClassDetail" component={ClassDetailScreen} />
+      <Stack.Screen name="Analytics" component={AnalyticsScreen} />
       <Stack.Screen name="Tags" component={TagsScreen} />
       <Stack.Screen name="TagDetail" component={TagDetailScreen} />
       <Stack.Screen name="Templates" component={TemplatesScreen} />

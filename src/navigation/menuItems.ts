@@ -15,6 +15,7 @@ export const MENU_ITEMS: readonly MenuItem[] = [
   { route: 'Plans', label: 'Lesson Plans', icon: 'document-text-outline' },
   { route: 'Timetable', label: 'Timetable', icon: 'calendar-outline' },
   { route: 'Classes', label: 'Classes & Subjects', icon: 'people-outline' },
+  { route: 'Analytics', label: 'Analytics', icon: 'bar-chart-outline' },
   { route: 'RecentFiles', label: 'Recent files', icon: 'folder-open-outline' },
   { route: 'Settings', label: 'Settings', icon: 'settings-outline' },
 ];

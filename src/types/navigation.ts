@@ -30,6 +30,7 @@ export type RootStackParamList = {
 
   Classes: undefined;
   ClassDetail: { classId: string };
+  Analytics: undefined;
 
   Tags: { bookId?: string } | undefined;
   TagDetail: { tagId: string };

@@ -8,6 +8,7 @@ from tests.support.media import PDF, create_media
 from tests.support.records import create_entry, create_plan
 
 UPLOADS = {"POST /books/import": ("books.csv", b"Title\nHoles\n"), "POST /media": ("plan.pdf", PDF)}
+QUERIES = {"GET /events/summary": {"start": "2027-01-11", "weekCount": 1, "timeZone": "UTC"}}
 
 
 class Scenario:
@@ -89,4 +90,6 @@ class Scenario:
             request["json"] = [self.create_record(resource)]
         elif route in UPLOADS:
             request["files"] = {"file": UPLOADS[route]}
+        elif route in QUERIES:
+            request["params"] = QUERIES[route]
         return request

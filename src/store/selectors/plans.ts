@@ -12,7 +12,7 @@ import { createListSelector, selectTable } from './records';
 import { selectSchool } from './session';
 import { selectEntries } from './timetable';
 
-const selectPlans = createListSelector('plans');
+export const selectPlans = createListSelector('plans');
 const selectPlansByDate = createSelector(selectPlans, plans => groupBy(plans, plan => plan.date));
 
 /** Every plan that the user can read, in teaching order. */
