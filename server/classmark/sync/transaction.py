@@ -4,12 +4,13 @@ from datetime import UTC, datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, func, insert, literal, select, update
+from sqlalchemy import ColumnElement, delete, func, literal, select, update
+from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from classmark.accounts.access import MemberContext, lock_membership
 from classmark.core.database import Row, is_any_of
-from classmark.core.errors import ForbiddenError
+from classmark.core.errors import ConflictError, ForbiddenError
 from classmark.core.notifications import Notification, publish_notification
 from classmark.core.services import Services
 from classmark.sync.models import RevisionCounter, SyncedRecord, Tombstone
@@ -139,6 +140,12 @@ async def lock_schools(session: AsyncSession, school_ids: Iterable[UUID]) -> lis
     return [WriteTransaction(session, school_id, revision) for school_id, revision in counters]
 
 
+async def create_revision_counter(session: AsyncSession, school_id: UUID) -> None:
+    statement = insert(RevisionCounter).values(school_id=school_id).on_conflict_do_nothing()
+    if await session.scalar(statement.returning(RevisionCounter.school_id)) is None:
+        raise ConflictError(f"School {school_id} was created by a concurrent request")
+
+
 @asynccontextmanager
 async def open_write_transaction(
     services: Services, school_id: UUID, *, is_new_school: bool = False
@@ -149,7 +156,7 @@ async def open_write_transaction(
     """
     async with services.open_session.begin() as session:
         if is_new_school:
-            await session.execute(insert(RevisionCounter).values(school_id=school_id))
+            await create_revision_counter(session, school_id)
         transactions = await lock_schools(session, [school_id])
         if not transactions:
             raise ForbiddenError(f"School {school_id} no longer exists", code="not_a_member")
