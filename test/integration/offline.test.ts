@@ -196,6 +196,17 @@ describe('a lost response', () => {
     expectBookOnBothDevices({ copies: 3 });
   });
 
+  it('never shows an added copy twice', async () => {
+    deviceA.dispatch(adjustBookCopies(book, 1));
+    proxy.dropNextResponse('POST /books');
+    const shownCounts = new Set<number | undefined>();
+    deviceA.store.subscribe(() => shownCounts.add(deviceA.findRecord('books', book.id)?.copies));
+
+    await reconnectAndRetry();
+
+    expect([...shownCounts]).toEqual([3]);
+  });
+
   it('reports no failure for a deletion', async () => {
     deviceA.dispatch(deleteRecords('books', [book]));
     proxy.dropNextResponse('DELETE /books');

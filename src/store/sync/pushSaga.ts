@@ -33,3 +33,14 @@ export function* pushOutbox(api: ApiClient): SagaGenerator<void> {
     batch = yield* select(selectStampedBatch);
   }
 }
+
+/**
+ * Repeats a copy adjustment whose response was lost. A pull before its acknowledgement could
+ * bring a count that includes the delta, and the overlay would add the delta again.
+ */
+export function* resendCopyAdjustment(api: ApiClient): SagaGenerator<void> {
+  const [mutation] = yield* select((state: RootState) => takeNextBatch(state.outbox.mutations));
+  if (mutation?.operation.kind === 'adjustCopies' && mutation.sentAt !== undefined) {
+    yield* put(mutationsSettled(yield* call(sendBatch, api, [mutation])));
+  }
+}

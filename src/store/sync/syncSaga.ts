@@ -18,7 +18,7 @@ import { mutationsEnqueued } from '../outbox/outboxSlice';
 import type { RootState, StoreServices } from '../types';
 import { computeBackoffMs } from './backoff';
 import { pullPage } from './pullSaga';
-import { pushOutbox } from './pushSaga';
+import { pushOutbox, resendCopyAdjustment } from './pushSaga';
 import { networkChanged, syncFailed, syncRequested, syncSucceeded } from './syncSlice';
 
 // Keeps devices in step when socket events are lost, as in a Redis outage.
@@ -30,6 +30,7 @@ const selectHasPendingMutations = (state: RootState): boolean =>
   state.outbox.mutations.some(isPending);
 
 function* exchangeChanges(api: ApiClient, isResuming: boolean): SagaGenerator<void> {
+  yield* call(resendCopyAdjustment, api);
   // Edits made while out of touch are dated with a fresh clock offset, which a pull measures.
   let hasMore = isResuming ? yield* call(pullPage, api) : true;
   while (hasMore || (yield* select(selectHasPendingMutations))) {
