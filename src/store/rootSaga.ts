@@ -1,3 +1,4 @@
+import { isAnyOf } from '@reduxjs/toolkit';
 import {
   all,
   call,
@@ -8,10 +9,12 @@ import {
   type SagaGenerator,
 } from 'typed-redux-saga';
 import { selectWorkspaceId } from './selectors/session';
+import { revokeSignedOutSessions } from './session/revocation';
 import { adoptAccount } from './session/sessionLifecycle';
 import { accountChanged, membershipReplaced } from './session/sessionSlice';
 import { maintainSocket } from './sync/socketSaga';
 import { runSyncLoop } from './sync/syncSaga';
+import { networkChanged } from './sync/syncSlice';
 import type { AppDispatch, StoreServices } from './types';
 import { loadRequestedCovers } from './uploads/coverSaga';
 import { runUploadLoop } from './uploads/uploadSaga';
@@ -37,6 +40,11 @@ function* runWorkspace(services: StoreServices): SagaGenerator<void> {
 
 export function* rootSaga(services: StoreServices, dispatch: AppDispatch): SagaGenerator<void> {
   yield* takeLatest(accountChanged.match, runWorkspace, services);
+  yield* takeEvery(isAnyOf(accountChanged, networkChanged), () => {
+    revokeSignedOutSessions(services).catch((error: unknown) =>
+      services.platform.crashReporter.recordError(error, 'revoke_sessions'),
+    );
+  });
   yield* takeEvery(membershipReplaced.match, action => {
     dispatch(adoptAccount(action.payload)).catch((error: unknown) =>
       services.platform.crashReporter.recordError(error, 'membership_replaced'),

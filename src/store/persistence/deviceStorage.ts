@@ -5,6 +5,7 @@ import { FORMAT_VERSION, readJson, writeJson } from './jsonStorage';
 
 const ACCOUNT_KEY = `${FORMAT_VERSION}/account`;
 const PREFERENCES_KEY = `${FORMAT_VERSION}/preferences`;
+const UNREVOKED_TOKENS_KEY = `${FORMAT_VERSION}/unrevokedTokens`;
 
 export function loadAccount(storage: KeyValueStorage): Account | null {
   return readJson<Account>(storage, ACCOUNT_KEY) ?? null;
@@ -24,4 +25,18 @@ export function loadPreferences(storage: KeyValueStorage): Preferences {
 
 export function savePreferences(storage: KeyValueStorage, preferences: Preferences): void {
   writeJson(storage, PREFERENCES_KEY, preferences);
+}
+
+/** The tokens of sessions that were signed out while the server could not be reached. */
+export function loadUnrevokedTokens(storage: KeyValueStorage): string[] {
+  return readJson<string[]>(storage, UNREVOKED_TOKENS_KEY) ?? [];
+}
+
+export function addUnrevokedToken(storage: KeyValueStorage, token: string): void {
+  writeJson(storage, UNREVOKED_TOKENS_KEY, [...loadUnrevokedTokens(storage), token]);
+}
+
+export function removeUnrevokedToken(storage: KeyValueStorage, token: string): void {
+  const remainingTokens = loadUnrevokedTokens(storage).filter(other => other !== token);
+  writeJson(storage, UNREVOKED_TOKENS_KEY, remainingTokens);
 }

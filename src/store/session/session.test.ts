@@ -1,3 +1,4 @@
+import { waitFor } from '@testing-library/react-native';
 import type { FakeApi } from '../../../dev/fakeApi/FakeApi';
 import { buildBook, buildInvite } from '../../../test/recordBuilders';
 import { startSyncedDevice } from '../../../test/startSyncedDevice';
@@ -117,6 +118,19 @@ describe('signOut', () => {
 
     expect(device.services.tokenStorage.token).toBeNull();
     expectNoSchoolData(device);
+  });
+
+  it('revokes the session once the server can be reached again', async () => {
+    const { api, device } = await startWithLocalData();
+    const token = device.services.tokenStorage.token ?? '';
+    api.setOffline(true);
+    await device.dispatch(signOut());
+
+    api.setOffline(false);
+    await device.restart();
+
+    await waitFor(() => expect([...device.services.storage.values].join()).not.toContain(token));
+    expect(() => api.database.authenticateUser(token)).toThrow('session_expired');
   });
 
   it('erases the device when the session has already expired', async () => {

@@ -6,13 +6,14 @@ import {
   requestInviteRedemption,
   requestSchoolCreation,
   requestSignIn,
-  requestSignOut,
   requestSignUp,
 } from '../../services/accountRequests';
-import { ApiError, hasErrorCode } from '../../services/ApiError';
+import { hasErrorCode } from '../../services/ApiError';
 import type { ApiClient } from '../../services/apiClient';
 import type { ApiSchemas } from '../../types/records';
+import { addUnrevokedToken } from '../persistence/deviceStorage';
 import type { AppThunk } from '../types';
+import { revokeSession } from './revocation';
 import { adoptAccount, eraseAccount } from './sessionLifecycle';
 
 type AsyncThunk = AppThunk<Promise<void>>;
@@ -36,15 +37,12 @@ export function signUp(request: ApiSchemas['SignUpRequest']): AsyncThunk {
   return startSession(api => requestSignUp(api, request));
 }
 
-/** Clears this device, unsent changes included, even if the server cannot be told. */
+/** Clears this device, unsent changes included, even if the server cannot be told yet. */
 export function signOut(): AsyncThunk {
-  return async (dispatch, _getState, { api }) => {
-    try {
-      await requestSignOut(api);
-    } catch (error) {
-      if (!(error instanceof ApiError)) {
-        throw error;
-      }
+  return async (dispatch, _getState, { api, storage }) => {
+    const token = api.getToken();
+    if (token && !(await revokeSession(api))) {
+      addUnrevokedToken(storage, token);
     }
     await dispatch(eraseAccount());
   };
