@@ -5,7 +5,6 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary } from './components/layout/ErrorBoundary';
 import { StoreProvider } from './components/layout/StoreProvider';
 import { ThemeProvider } from './components/layout/ThemeProvider';
-import { ConfirmProvider } from './components/overlays/ConfirmProvider';
 import { ToastHost } from './components/overlays/ToastHost';
 import { PlatformContext } from './hooks/useServices';
 import { RootNavigator } from './navigation/RootNavigator';
@@ -25,9 +24,7 @@ export function App({ platform, apiUrl }: AppProps): ReactElement {
             <StoreProvider apiUrl={apiUrl}>
               <ThemeProvider>
                 <ErrorBoundary crashReporter={platform.crashReporter}>
-                  <ConfirmProvider>
-                    <RootNavigator />
-                  </ConfirmProvider>
+                  <RootNavigator />
                 </ErrorBoundary>
                 <ToastHost />
               </ThemeProvider>
