@@ -92,10 +92,12 @@ export function SideMenu({
     <SideMenuContext value={controls}>
       <GestureDetector gesture={swipe} touchAction="pan-y">
         <View style={styles.container}>
-          <View aria-hidden={isOpen} style={styles.container}>
+          {/* A collapsable view is flattened unless hidden, which would reattach the native stack. */}
+          <View collapsable={false} aria-hidden={isOpen} style={styles.container}>
             {children}
           </View>
           <View
+            collapsable={false}
             aria-hidden={!isOpen}
             onAccessibilityEscape={() => setIsOpen(false)}
             style={[StyleSheet.absoluteFill, !isOpen && styles.closed]}
@@ -111,7 +113,11 @@ export function SideMenu({
               )}
             </Animated.View>
             <Animated.View style={[styles.container, { width }, panelStyle]}>
-              <SideMenuContent activeRoute={activeRoute} onSelectRoute={selectRoute} />
+              <SideMenuContent
+                isOpen={isOpen}
+                activeRoute={activeRoute}
+                onSelectRoute={selectRoute}
+              />
             </Animated.View>
           </View>
         </View>

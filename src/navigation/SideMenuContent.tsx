@@ -17,11 +17,13 @@ import type { RouteName } from '../types/navigation';
 import { MENU_ITEMS } from './menuItems';
 
 interface SideMenuContentProps {
+  isOpen: boolean;
   activeRoute: string | undefined;
   onSelectRoute(route: RouteName): void;
 }
 
 export function SideMenuContent({
+  isOpen,
   activeRoute,
   onSelectRoute,
 }: SideMenuContentProps): ReactElement {
@@ -31,6 +33,8 @@ export function SideMenuContent({
   const member = useAppSelector(selectCurrentMember);
   const school = useAppSelector(selectSchool);
   const syncSummary = useSyncSummary();
+  // The closed menu is only moved off the screen, where a keyboard would still reach it.
+  const tabIndex = isOpen ? 0 : -1;
 
   return (
     <View style={[styles.menu, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
@@ -52,6 +56,7 @@ export function SideMenuContent({
             key={route}
             role="link"
             aria-label={label}
+            tabIndex={tabIndex}
             accessibilityState={{ selected: route === activeRoute }}
             onPress={() => onSelectRoute(route)}
             style={({ pressed }) => [
@@ -69,6 +74,7 @@ export function SideMenuContent({
       </ScrollView>
       <PressableScale
         label={syncSummary.message}
+        tabIndex={tabIndex}
         onPress={() => onSelectRoute('SyncStatus')}
         style={[styles.item, styles.syncItem]}
       >

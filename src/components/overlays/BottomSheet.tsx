@@ -35,6 +35,7 @@ export function BottomSheet({
   return (
     <AppModal placement="bottom" {...controls}>
       <View
+        collapsable={false}
         onAccessibilityEscape={controls.onClose}
         style={[styles.sheet, isTall && styles.tall, spacingStyle]}
       >
