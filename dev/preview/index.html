@@ -8,7 +8,7 @@
     <link rel="stylesheet" href="./preview.css" />
   </head>
   <body>
-    <div id="root"></div>
+    <div id="root"><p class="loading-message">Loading Classmark…</p></div>
     <script type="module" src="./main.ts"></script>
   </body>
 </html>

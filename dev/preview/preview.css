@@ -21,6 +21,16 @@ body,
   outline: none;
 }
 
+/* react-native-web ignores `thumbColor` while a switch is on, and draws a teal thumb. */
+div:has(+ input[role='switch']) {
+  background-color: #fff !important;
+}
+
+.loading-message {
+  margin: auto;
+  font-family: system-ui, sans-serif;
+}
+
 * {
   scrollbar-width: none;
 }

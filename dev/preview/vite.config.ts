@@ -33,6 +33,7 @@ export default defineConfig(({ mode }) => {
       chunkSizeWarningLimit: Infinity,
       rolldownOptions: { moduleTypes: MODULE_TYPES, checks: { moduleLevelDirective: false } },
     },
-    server: { host: '127.0.0.1', strictPort: true },
+    // The warm-up transforms the app while the server starts, instead of on the first page load.
+    server: { host: '127.0.0.1', strictPort: true, warmup: { clientFiles: ['./renderApp.tsx'] } },
   };
 });
