@@ -47,7 +47,7 @@ export function RingCard({ ring }: { ring: Ring }): ReactElement {
             {formatPercent(ratio)}
           </AppText>
         </View>
-        <AppText variant="caption" color="textMuted" isCentered>
+        <AppText variant="caption" color="textMuted" isCentered style={styles.detail}>
           {detail}
         </AppText>
       </View>
@@ -58,6 +58,7 @@ export function RingCard({ ring }: { ring: Ring }): ReactElement {
 const styles = StyleSheet.create({
   card: { flex: 1, paddingHorizontal: spacing.xs },
   content: { alignItems: 'center', gap: spacing.sm },
+  detail: { paddingHorizontal: spacing.xs },
   ring: { width: SIZE, height: SIZE, alignItems: 'center', justifyContent: 'center' },
   // A circle's stroke starts at three o'clock.
   drawing: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
