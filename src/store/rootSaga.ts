@@ -3,7 +3,9 @@ import {
   all,
   call,
   delay,
+  race,
   select,
+  take,
   takeEvery,
   takeLatest,
   type SagaGenerator,
@@ -14,12 +16,20 @@ import { adoptAccount } from './session/sessionLifecycle';
 import { accountChanged, membershipReplaced } from './session/sessionSlice';
 import { maintainSocket } from './sync/socketSaga';
 import { runSyncLoop } from './sync/syncSaga';
-import { networkChanged } from './sync/syncSlice';
+import { networkChanged, syncRequested } from './sync/syncSlice';
 import type { AppDispatch, StoreServices } from './types';
 import { loadRequestedCovers } from './uploads/coverSaga';
 import { runUploadLoop } from './uploads/uploadSaga';
 
 const RESTART_DELAY_MS = 2000;
+
+/** Without the sync loop, a caller of `synchronize` would wait forever. */
+function* settleSyncRequests(): SagaGenerator<void> {
+  while (true) {
+    const request = yield* take(syncRequested.match);
+    request.payload?.onSettled();
+  }
+}
 
 /** Runs while a school is open, and starts again after an unexpected failure. */
 function* runWorkspace(services: StoreServices): SagaGenerator<void> {
@@ -33,7 +43,7 @@ function* runWorkspace(services: StoreServices): SagaGenerator<void> {
       ]);
     } catch (error) {
       services.platform.crashReporter.recordError(error, 'workspace_saga');
-      yield* delay(RESTART_DELAY_MS);
+      yield* race([delay(RESTART_DELAY_MS), call(settleSyncRequests)]);
     }
   }
 }
