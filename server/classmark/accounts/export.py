@@ -1,3 +1,4 @@
+import asyncio
 from datetime import UTC, datetime
 from typing import Any
 
@@ -56,4 +57,4 @@ async def export_account(user: UserContext) -> AccountExport:
         for name, (model, condition) in sections.items():
             statement = select(model.__table__).where(condition).order_by("created_at")
             values[name] = [dict(row) for row in (await session.execute(statement)).mappings()]
-    return AccountExport.model_validate(values)
+    return await asyncio.to_thread(AccountExport.model_validate, values)
