@@ -9,6 +9,7 @@ export interface FakeUser {
   email: string;
   password: string;
   displayName: string;
+  resetCode?: string;
 }
 
 export interface MemberContext {

@@ -8,3 +8,8 @@ export async function openMenuItem(page: Page, label: string): Promise<void> {
 export async function pressButton(page: Page, name: string | RegExp): Promise<void> {
   await page.getByRole('button', { name, exact: true }).click();
 }
+
+export async function openSetting(page: Page, name: RegExp): Promise<void> {
+  await pressButton(page, 'Your settings');
+  await pressButton(page, name);
+}

@@ -18,6 +18,11 @@ const passwordSchema = z
   .string()
   .max(MAX_PASSWORD_LENGTH, `Use at most ${MAX_PASSWORD_LENGTH} characters.`);
 
+const newPasswordSchema = passwordSchema.min(
+  MIN_PASSWORD_LENGTH,
+  `Use at least ${MIN_PASSWORD_LENGTH} characters.`,
+);
+
 const nameSchema = z
   .string()
   .trim()
@@ -28,13 +33,25 @@ export const signInSchema = z.object({
   password: passwordSchema.min(1, 'Enter your password.'),
 });
 
-export const signUpSchema = z.object({
-  displayName: nameSchema.min(1, 'Enter your name.'),
+export const profileSchema = z.object({ displayName: nameSchema.min(1, 'Enter your name.') });
+
+export const signUpSchema = profileSchema.extend({
   email: emailSchema,
-  password: passwordSchema.min(
-    MIN_PASSWORD_LENGTH,
-    `Use at least ${MIN_PASSWORD_LENGTH} characters.`,
-  ),
+  password: newPasswordSchema,
+});
+
+export const changePasswordSchema = z.object({
+  currentPassword: passwordSchema.min(1, 'Enter your current password.'),
+  newPassword: newPasswordSchema,
+});
+
+export const resetPasswordSchema = z.object({
+  email: emailSchema,
+  code: z
+    .string()
+    .overwrite(normalizeInviteCode)
+    .length(INVITE_CODE_LENGTH, `A reset code has ${INVITE_CODE_LENGTH} letters and digits.`),
+  newPassword: newPasswordSchema,
 });
 
 export const newSchoolSchema = z.object({

@@ -28,11 +28,13 @@ export function formatInviteExpiry(invite: Invite): string {
   return format(invite.expiresAt, 'd MMMM');
 }
 
-export function buildInviteMessage(invite: Invite, schoolName: string): string {
-  const role = ROLE_LABELS[invite.role].toLowerCase();
-  return (
-    `Join ${schoolName} on Classmark as a ${role}. Create an account in the app, choose ` +
-    `"Join a school" and enter ${formatInviteCode(invite.code)}. ` +
-    `The code works once, until ${formatInviteExpiry(invite)}.`
+export function buildInviteMessage(invites: readonly Invite[], schoolName: string): string {
+  const lines = invites.map(
+    invite =>
+      `${formatInviteCode(invite.code)} (${ROLE_LABELS[invite.role].toLowerCase()}, until ${formatInviteExpiry(invite)})`,
   );
+  const request =
+    invites.length === 1 ? 'this code, which works once:' : 'one of these codes. Each works once:';
+  const instructions = `Join ${schoolName} on Classmark. Create an account in the app, choose "Join a school" and enter ${request}`;
+  return [instructions, ...lines].join('\n');
 }

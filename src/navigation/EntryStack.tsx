@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
+import { DeleteAccountScreen } from '../screens/auth/DeleteAccountScreen';
 import { FirstSyncScreen } from '../screens/auth/FirstSyncScreen';
+import { ResetPasswordScreen } from '../screens/auth/ResetPasswordScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { SignUpScreen } from '../screens/auth/SignUpScreen';
 import { WorkspaceSetupScreen } from '../screens/auth/WorkspaceSetupScreen';
@@ -14,10 +16,14 @@ export function EntryStack({ stage }: { stage: Exclude<SessionStage, 'ready'> })
         <>
           <Stack.Screen name="SignIn" component={SignInScreen} />
           <Stack.Screen name="SignUp" component={SignUpScreen} />
+          <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
         </>
       )}
       {stage === 'needsSchool' && (
-        <Stack.Screen name="WorkspaceSetup" component={WorkspaceSetupScreen} />
+        <>
+          <Stack.Screen name="WorkspaceSetup" component={WorkspaceSetupScreen} />
+          <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+        </>
       )}
       {stage === 'firstSync' && <Stack.Screen name="FirstSync" component={FirstSyncScreen} />}
     </Stack.Navigator>

@@ -14,6 +14,14 @@ import { PlanEditorScreen } from '../screens/plans/PlanEditorScreen';
 import { PlanSectionScreen } from '../screens/plans/PlanSectionScreen';
 import { PlansScreen } from '../screens/plans/PlansScreen';
 import { ScannerScreen } from '../screens/scanner/ScannerScreen';
+import { ChangePasswordScreen } from '../screens/settings/account/ChangePasswordScreen';
+import { DeleteDataScreen } from '../screens/settings/account/DeleteDataScreen';
+import { EditProfileScreen } from '../screens/settings/account/EditProfileScreen';
+import { LeaveSchoolScreen } from '../screens/settings/account/LeaveSchoolScreen';
+import { EditSchoolScreen } from '../screens/settings/school/EditSchoolScreen';
+import { MemberDetailScreen } from '../screens/settings/school/MemberDetailScreen';
+import { MembersScreen } from '../screens/settings/school/MembersScreen';
+import { RemoveMemberScreen } from '../screens/settings/school/RemoveMemberScreen';
 import { InvitesScreen } from '../screens/settings/InvitesScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { SyncStatusScreen } from '../screens/sync/SyncStatusScreen';
@@ -35,6 +43,14 @@ export function SchoolStack(): ReactElement {
     <Stack.Navigator screenOptions={STACK_OPTIONS}>
       <Stack.Screen name="Home" component={HomeScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+      <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
+      <Stack.Screen name="LeaveSchool" component={LeaveSchoolScreen} />
+      <Stack.Screen name="DeleteData" component={DeleteDataScreen} />
+      <Stack.Screen name="EditSchool" component={EditSchoolScreen} />
+      <Stack.Screen name="Members" component={MembersScreen} />
+      <Stack.Screen name="MemberDetail" component={MemberDetailScreen} />
+      <Stack.Screen name="RemoveMember" component={RemoveMemberScreen} />
       <Stack.Screen name="Invites" component={InvitesScreen} />
       <Stack.Screen name="SyncStatus" component={SyncStatusScreen} />
       <Stack.Screen name="Library" component={LibraryScreen} />

@@ -1,8 +1,11 @@
+import type { FileStorage, LocalFile } from '../platform/FileStorage';
 import type { ApiSchemas } from '../types/records';
 import type { ApiClient } from './apiClient';
 
 // Sign-out goes ahead without the server, so it does not wait long for it.
 const SIGN_OUT_TIMEOUT_MS = 4000;
+
+const EXPORT_FILE_KEY = 'account-export';
 
 type SessionGrant = ApiSchemas['SessionGrant'];
 
@@ -38,4 +41,36 @@ export async function requestSchoolCreation(
 
 export async function requestInviteRedemption(api: ApiClient, code: string): Promise<void> {
   await api.http.post('/invites/redeem', { code });
+}
+
+export async function requestPasswordChange(
+  api: ApiClient,
+  body: ApiSchemas['ChangePasswordRequest'],
+): Promise<void> {
+  await api.http.put('/me/password', body);
+}
+
+export async function requestPasswordReset(
+  api: ApiClient,
+  body: ApiSchemas['ResetPasswordRequest'],
+): Promise<SessionGrant> {
+  return (await api.http.post<SessionGrant>('/auth/reset-password', body)).data;
+}
+
+export function downloadAccountExport(
+  api: ApiClient,
+  files: FileStorage,
+  fileName: string,
+): Promise<LocalFile> {
+  return files.downloadFile(
+    { key: EXPORT_FILE_KEY, name: fileName, mimeType: 'application/json' },
+    { url: `${api.baseUrl}/me/export`, headers: { Authorization: `Bearer ${api.getToken()}` } },
+  );
+}
+
+export async function requestAccountDeletion(
+  api: ApiClient,
+  params: { deleteSchool: boolean },
+): Promise<void> {
+  await api.http.delete('/me', { params });
 }

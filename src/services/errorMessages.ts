@@ -17,6 +17,8 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   invite_not_found: "We don't know that code. Check it with your administrator.",
   invite_used: 'That code has already been used. Ask for a new one.',
   invite_expired: 'That code has expired. Ask for a new one.',
+  wrong_password: "That isn't your current password.",
+  invalid_reset_code: "That code doesn't work for this email. Check both, or ask for a new code.",
   last_admin: 'A school needs at least one administrator.',
 
   superseded: 'Someone changed this after you did, so their version was kept.',

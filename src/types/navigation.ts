@@ -12,11 +12,21 @@ export interface PlanTarget {
 export type RootStackParamList = {
   SignIn: undefined;
   SignUp: undefined;
+  ResetPassword: { email: string };
   WorkspaceSetup: undefined;
+  DeleteAccount: undefined;
   FirstSync: undefined;
 
   Home: undefined;
   Settings: undefined;
+  EditProfile: undefined;
+  ChangePassword: undefined;
+  LeaveSchool: undefined;
+  DeleteData: undefined;
+  EditSchool: undefined;
+  Members: undefined;
+  MemberDetail: { memberId: string };
+  RemoveMember: { memberId: string };
   Invites: undefined;
   SyncStatus: undefined;
 

@@ -38,9 +38,18 @@ function getAccount(request: RouteRequest): Schemas['Account'] {
   return request.database.getAccount(request.authenticateUser());
 }
 
+function exportAccount(request: RouteRequest): Pick<Schemas['AccountExport'], 'account' | 'plans'> {
+  const account = getAccount(request);
+  const plans = [...request.database.schools.values()].flatMap(school =>
+    school.listRecords('plans', plan => plan.ownerId === account.userId),
+  );
+  return { account, plans };
+}
+
 export const ACCOUNT_ROUTES: Route[] = [
   { method: 'POST', path: '/auth/signup', handle: signUp },
   { method: 'POST', path: '/auth/signin', handle: signIn },
   { method: 'POST', path: '/auth/signout', handle: signOut },
   { method: 'GET', path: '/me', handle: getAccount },
+  { method: 'GET', path: '/me/export', handle: exportAccount },
 ];

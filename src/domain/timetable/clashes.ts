@@ -50,3 +50,17 @@ export function describeClash(kind: Clash['kind'], lesson: Omit<Lesson, 'entry'>
     ? `${teacherName} already teaches ${formatLessonTitle(lesson)} on ${formatSlotStart(slot)}.`
     : `${className} already has ${subjectName} with ${teacherName} on ${formatSlotStart(slot)}.`;
 }
+
+/** Finds a lesson of `targetId` that is in the same slot as one of `sourceId`. */
+export function findReassignmentClash(
+  lessons: readonly Lesson[],
+  sourceId: string,
+  targetId: string,
+): Lesson | undefined {
+  const sourceSlotIds = new Set(
+    lessons.filter(({ entry }) => entry.teacherId === sourceId).map(({ slot }) => slot.id),
+  );
+  return lessons.find(
+    ({ entry, slot }) => entry.teacherId === targetId && sourceSlotIds.has(slot.id),
+  );
+}

@@ -16,6 +16,8 @@ interface AuthLayoutProps {
   illustration?: ReactNode;
   /** The way out, under the form. */
   link: { prompt: string; label: string; onPress(): void };
+  /** A rarely needed action, under `link`. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
@@ -25,6 +27,7 @@ export function AuthLayout({
   subtitle,
   illustration,
   link,
+  footer,
   children,
 }: AuthLayoutProps): ReactElement {
   const styles = useStyles();
@@ -47,6 +50,7 @@ export function AuthLayout({
             </AppText>
             <TextButton label={link.label} onPress={link.onPress} />
           </View>
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
         </View>
       </ScrollContent>
     </SafeAreaView>
@@ -62,6 +66,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     gap: spacing.lg,
     paddingHorizontal: spacing.xs,
   },
+  footer: { alignItems: 'center', marginTop: -spacing.lg },
   heading: { gap: spacing.xs, marginTop: spacing.sm },
   link: {
     flexDirection: 'row',

@@ -1,16 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { Controller, useForm } from 'react-hook-form';
-import { DateField } from '../../components/forms/DateTimeFields';
-import { FormTextField } from '../../components/forms/TextField';
-import { WeekDaysField } from '../../components/forms/WeekDaysField';
+import { useForm } from 'react-hook-form';
+import { SchoolDetailFields } from '../../components/forms/SchoolDetailFields';
 import { newSchoolSchema } from '../../domain/accountSchemas';
 import { getWeekStart, toCalendarDate } from '../../domain/calendar';
 import { useAppDispatch } from '../../hooks/useAppStore';
+import { useRequestSubmit } from '../../hooks/useRequestSubmit';
 import { hasErrorCode } from '../../services/ApiError';
 import { createSchool } from '../../store/session/sessionActions';
 import { AuthForm } from './AuthForm';
-import { useRequestSubmit } from './useRequestSubmit';
 
 const DEFAULT_WEEK_DAYS = [1, 2, 3, 4, 5];
 
@@ -39,40 +37,7 @@ export function CreateSchoolForm(): ReactElement {
 
   return (
     <AuthForm submitLabel="Create school" {...submission}>
-      <FormTextField
-        control={form.control}
-        name="name"
-        label="School name"
-        icon="school-outline"
-        hint="It is printed on your tags."
-        autoComplete="organization"
-        autoCapitalize="words"
-        returnKeyType="done"
-      />
-      <Controller
-        control={form.control}
-        name="termStart"
-        render={({ field, fieldState }) => (
-          <DateField
-            label="Term start"
-            value={field.value}
-            onChange={field.onChange}
-            error={fieldState.error?.message}
-          />
-        )}
-      />
-      <Controller
-        control={form.control}
-        name="weekDays"
-        render={({ field, fieldState }) => (
-          <WeekDaysField
-            label="School days"
-            value={field.value}
-            onChange={field.onChange}
-            error={fieldState.error?.message}
-          />
-        )}
-      />
+      <SchoolDetailFields control={form.control} />
     </AuthForm>
   );
 }

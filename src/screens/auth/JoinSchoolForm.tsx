@@ -1,12 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { FormTextField } from '../../components/forms/TextField';
+import { CodeField } from '../../components/forms/CredentialFields';
 import { joinSchoolSchema } from '../../domain/accountSchemas';
 import { useAppDispatch } from '../../hooks/useAppStore';
+import { useRequestSubmit } from '../../hooks/useRequestSubmit';
 import { joinSchool } from '../../store/session/sessionActions';
 import { AuthForm } from './AuthForm';
-import { useRequestSubmit } from './useRequestSubmit';
 
 export function JoinSchoolForm(): ReactElement {
   const dispatch = useAppDispatch();
@@ -15,17 +15,11 @@ export function JoinSchoolForm(): ReactElement {
 
   return (
     <AuthForm submitLabel="Join school" {...submission}>
-      <FormTextField
+      <CodeField
         control={form.control}
         name="code"
         label="Invite code"
-        icon="key-outline"
-        placeholder="XXXX-XXXX"
         hint="Your school's administrator makes one for you in Settings."
-        autoComplete="off"
-        autoCapitalize="characters"
-        autoCorrect={false}
-        returnKeyType="go"
         onSubmitEditing={submission.onSubmit}
       />
     </AuthForm>

@@ -1,16 +1,19 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 import { Notice } from '../../components/common/Notice';
+import { TextButton } from '../../components/common/TextButton';
+import { EmailField, PasswordField } from '../../components/forms/CredentialFields';
+import { spacing } from '../../constants/theme';
 import { signInSchema } from '../../domain/accountSchemas';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
+import { useRequestSubmit } from '../../hooks/useRequestSubmit';
 import { signIn } from '../../store/session/sessionActions';
 import type { ScreenProps } from '../../types/navigation';
 import { AuthForm } from './AuthForm';
 import { AuthLayout } from './AuthLayout';
 import { BookshelfIllustration } from './BookshelfIllustration';
-import { EmailField, PasswordField } from './CredentialFields';
-import { useRequestSubmit } from './useRequestSubmit';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElement {
   const dispatch = useAppDispatch();
@@ -49,7 +52,18 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
           autoComplete="current-password"
           onSubmitEditing={submission.onSubmit}
         />
+        <View style={styles.resetLink}>
+          <TextButton
+            label="Forgot your password?"
+            isSmall
+            onPress={() => navigation.navigate('ResetPassword', { email: form.getValues('email') })}
+          />
+        </View>
       </AuthForm>
     </AuthLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  resetLink: { alignSelf: 'flex-end', marginVertical: -spacing.md },
+});

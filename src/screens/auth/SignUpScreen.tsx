@@ -1,15 +1,15 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
+import { EmailField, NewPasswordField } from '../../components/forms/CredentialFields';
 import { FormTextField } from '../../components/forms/TextField';
-import { MIN_PASSWORD_LENGTH, signUpSchema } from '../../domain/accountSchemas';
+import { signUpSchema } from '../../domain/accountSchemas';
 import { useAppDispatch } from '../../hooks/useAppStore';
+import { useRequestSubmit } from '../../hooks/useRequestSubmit';
 import { signUp } from '../../store/session/sessionActions';
 import type { ScreenProps } from '../../types/navigation';
 import { AuthForm } from './AuthForm';
 import { AuthLayout } from './AuthLayout';
-import { EmailField, PasswordField } from './CredentialFields';
-import { useRequestSubmit } from './useRequestSubmit';
 
 export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>): ReactElement {
   const dispatch = useAppDispatch();
@@ -46,11 +46,9 @@ export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>): ReactElemen
           name="email"
           onSubmitEditing={() => form.setFocus('password')}
         />
-        <PasswordField
+        <NewPasswordField
           control={form.control}
           name="password"
-          hint={`At least ${MIN_PASSWORD_LENGTH} characters.`}
-          autoComplete="new-password"
           onSubmitEditing={submission.onSubmit}
         />
       </AuthForm>

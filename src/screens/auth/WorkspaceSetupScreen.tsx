@@ -1,8 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SegmentedControl } from '../../components/common/SegmentedControl';
+import { TextButton } from '../../components/common/TextButton';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useSignOut } from '../../hooks/useSignOut';
+import type { ScreenProps } from '../../types/navigation';
 import { AuthLayout } from './AuthLayout';
 import { CreateSchoolForm } from './CreateSchoolForm';
 import { JoinSchoolForm } from './JoinSchoolForm';
@@ -14,7 +16,7 @@ const MODE_OPTIONS: { value: SetupMode; label: string }[] = [
   { value: 'join', label: 'Join a school' },
 ];
 
-export function WorkspaceSetupScreen(): ReactElement {
+export function WorkspaceSetupScreen({ navigation }: ScreenProps<'WorkspaceSetup'>): ReactElement {
   const email = useAppSelector(state => state.session.account?.email);
   const { confirmSignOut } = useSignOut();
   const [mode, setMode] = useState<SetupMode>('create');
@@ -24,6 +26,14 @@ export function WorkspaceSetupScreen(): ReactElement {
       title="Set up your school"
       subtitle="Start a new one as its administrator, or join your colleagues."
       link={{ prompt: `Signed in as ${email}`, label: 'Sign out', onPress: confirmSignOut }}
+      footer={
+        <TextButton
+          label="Delete my data"
+          color="textMuted"
+          isSmall
+          onPress={() => navigation.navigate('DeleteAccount')}
+        />
+      }
     >
       <SegmentedControl<SetupMode>
         label="School"

@@ -28,7 +28,7 @@ const STATE_BADGES: Record<InviteState, { label: string; accent: string }> = {
 
 export function InviteCard({ invite, now }: { invite: Invite; now: Date }): ReactElement {
   const { colors } = useTheme();
-  const { shareInvite, revokeInvite } = useInviteActions();
+  const { shareInvites, revokeInvite } = useInviteActions();
   const isOnline = useAppSelector(selectIsOnline);
   const member = useRecord('members', invite.usedBy);
   const state = getInviteState(invite, now);
@@ -58,7 +58,7 @@ export function InviteCard({ invite, now }: { invite: Invite; now: Date }): Reac
           label={`Share ${code}`}
           size={22}
           color={colors.primary}
-          onPress={() => shareInvite(invite)}
+          onPress={() => shareInvites([invite])}
         />
       )}
       {state !== 'used' && (

@@ -5,16 +5,23 @@ import { ContentList } from '../../components/layout/ContentList';
 import { Screen } from '../../components/layout/Screen';
 import { EmptyState } from '../../components/states/EmptyState';
 import { spacing } from '../../constants/theme';
+import { getInviteState } from '../../domain/invites';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useNow } from '../../hooks/useNow';
 import { selectInvites } from '../../store/selectors/invites';
-import { selectIsAdmin } from '../../store/selectors/session';
+import { AdminOnly } from './components/AdminOnly';
 import { InviteCard } from './InviteCard';
 import { NewInviteCard } from './NewInviteCard';
+import { useInviteActions } from './useInviteActions';
+
+const TITLE = 'Invite codes';
 
 function InviteList(): ReactElement {
   const invites = useAppSelector(selectInvites);
   const now = useNow();
+  const { shareInvites } = useInviteActions();
+  const openInvites = invites.filter(invite => getInviteState(invite, now) === 'open');
+  const shareAction = { label: 'Share open codes', onPress: () => shareInvites(openInvites) };
   return (
     <ContentList
       data={invites}
@@ -23,7 +30,12 @@ function InviteList(): ReactElement {
       ListHeaderComponent={
         <View style={styles.header}>
           <NewInviteCard />
-          {invites.length > 0 && <SectionHeader title="Codes" />}
+          {invites.length > 0 && (
+            <SectionHeader
+              title="Codes"
+              action={openInvites.length > 1 ? shareAction : undefined}
+            />
+          )}
         </View>
       }
       ListEmptyComponent={
@@ -38,19 +50,12 @@ function InviteList(): ReactElement {
 }
 
 export function InvitesScreen(): ReactElement {
-  const isAdmin = useAppSelector(selectIsAdmin);
   return (
-    <Screen title="Invite codes">
-      {isAdmin ? (
+    <AdminOnly title={TITLE}>
+      <Screen title={TITLE}>
         <InviteList />
-      ) : (
-        <EmptyState
-          icon="lock-closed"
-          title="For administrators"
-          message="Ask an administrator to invite your colleague."
-        />
-      )}
-    </Screen>
+      </Screen>
+    </AdminOnly>
   );
 }
 

@@ -3,14 +3,17 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
-import { Notice } from '../../components/common/Notice';
 import { SegmentedControl } from '../../components/common/SegmentedControl';
+import { StepperField } from '../../components/forms/StepperField';
 import { spacing } from '../../constants/theme';
 import { ROLE_LABELS } from '../../domain/roles';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { selectIsOnline } from '../../store/selectors/sync';
 import type { Invite } from '../../types/records';
+import { ConnectionNotice } from './components/ConnectionNotice';
 import { useInviteActions } from './useInviteActions';
+
+const MAX_INVITE_COUNT = 50;
 
 const ROLE_OPTIONS: { value: Invite['role']; label: string }[] = [
   { value: 'teacher', label: ROLE_LABELS.teacher },
@@ -19,13 +22,15 @@ const ROLE_OPTIONS: { value: Invite['role']; label: string }[] = [
 
 export function NewInviteCard(): ReactElement {
   const isOnline = useAppSelector(selectIsOnline);
-  const { createInvite } = useInviteActions();
+  const { createInvites } = useInviteActions();
   const [role, setRole] = useState<Invite['role']>('teacher');
+  const [count, setCount] = useState(1);
+  const isCountValid = count >= 1 && count <= MAX_INVITE_COUNT;
   const [isCreating, setIsCreating] = useState(false);
 
   const submitInvite = async (): Promise<void> => {
     setIsCreating(true);
-    await createInvite(role);
+    await createInvites(role, count);
     setIsCreating(false);
   };
 
@@ -38,13 +43,19 @@ export function NewInviteCard(): ReactElement {
         value={role}
         onChange={setRole}
       />
-      {!isOnline && (
-        <Notice tone="warning" message="Connect to the internet to create or revoke a code." />
-      )}
+      <StepperField
+        label="Number of codes"
+        value={count}
+        onChange={setCount}
+        min={1}
+        max={MAX_INVITE_COUNT}
+        error={isCountValid ? undefined : `Choose 1 to ${MAX_INVITE_COUNT} codes.`}
+      />
+      <ConnectionNotice purpose="create or revoke a code" />
       <Button
         icon="add"
-        label="Create invite code"
-        isDisabled={!isOnline}
+        label={count > 1 ? `Create ${count} invite codes` : 'Create invite code'}
+        isDisabled={!isOnline || !isCountValid}
         isLoading={isCreating}
         onPress={submitInvite}
       />

@@ -16,6 +16,7 @@ import { useSyncSummary } from '../../hooks/useSyncSummary';
 import { themeModeChosen, type ThemeMode } from '../../store/preferencesSlice';
 import { selectIsAdmin } from '../../store/selectors/session';
 import type { ScreenProps } from '../../types/navigation';
+import { AdministrationRows } from './AdministrationRows';
 import { ProfileCard } from './ProfileCard';
 
 const THEME_MODE_OPTIONS: { value: ThemeMode; label: string }[] = [
@@ -43,16 +44,19 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
           value={themeMode}
           onChange={mode => dispatch(themeModeChosen(mode))}
         />
-        <SectionHeader title="Your school" />
+        {isAdmin && <AdministrationRows />}
+        <SectionHeader title="Your account" />
         <RowGroup>
-          {isAdmin && (
-            <ListRow
-              title="Invite codes"
-              subtitle="Add teachers and librarians"
-              leading={<IconTile icon="person-add" accent={accents.warning} />}
-              onPress={() => navigation.navigate('Invites')}
-            />
-          )}
+          <ListRow
+            title="Change name"
+            leading={<IconTile icon="person" />}
+            onPress={() => navigation.navigate('EditProfile')}
+          />
+          <ListRow
+            title="Change password"
+            leading={<IconTile icon="key" accent={accents.violet} />}
+            onPress={() => navigation.navigate('ChangePassword')}
+          />
           <ListRow
             title="Sync"
             subtitle={syncSummary.message}
@@ -67,6 +71,19 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
           isLoading={isSigningOut}
           onPress={confirmSignOut}
         />
+        <RowGroup>
+          <ListRow
+            title="Leave school"
+            leading={<IconTile icon="exit" accent={accents.neutral} />}
+            onPress={() => navigation.navigate('LeaveSchool')}
+          />
+          <ListRow
+            title="Delete my data"
+            isDestructive
+            leading={<IconTile icon="trash" accent={accents.danger} />}
+            onPress={() => navigation.navigate('DeleteData')}
+          />
+        </RowGroup>
         <AppText variant="caption" color="textMuted" isCentered>
           {`Classmark ${appVersion}`}
         </AppText>

@@ -12,8 +12,8 @@ import { synchronize } from '../../store/sync/syncActions';
 import type { Invite } from '../../types/records';
 
 interface InviteActions {
-  createInvite(role: Invite['role']): Promise<void>;
-  shareInvite(invite: Invite): Promise<void>;
+  createInvites(role: Invite['role'], count: number): Promise<void>;
+  shareInvites(invites: readonly Invite[]): Promise<void>;
   revokeInvite(invite: Invite): Promise<void>;
 }
 
@@ -28,15 +28,22 @@ export function useInviteActions(): InviteActions {
 
   const showError = (error: unknown): void => toast.showError(describeError(error));
 
-  const shareInvite = (invite: Invite): Promise<void> =>
-    shareSheet.shareText(buildInviteMessage(invite, school.name)).catch(showError);
+  const shareInvites = (invites: readonly Invite[]): Promise<void> =>
+    shareSheet.shareText(buildInviteMessage(invites, school.name)).catch(showError);
 
-  const createInvite = async (role: Invite['role']): Promise<void> => {
-    const invite = await requestInviteCreation(api, createUuid(), role);
-    await dispatch(synchronize());
-    toast.showSuccess('Invite code created', {
+  const createInvites = async (role: Invite['role'], count: number): Promise<void> => {
+    const invites: Invite[] = [];
+    try {
+      while (invites.length < count) {
+        invites.push(await requestInviteCreation(api, createUuid(), role));
+      }
+    } finally {
+      // After a failure, the list shows the codes that were created before it.
+      await dispatch(synchronize());
+    }
+    toast.showSuccess(count === 1 ? 'Invite code created' : `${count} invite codes created`, {
       label: 'Share',
-      onPress: () => shareInvite(invite),
+      onPress: () => shareInvites(invites),
     });
   };
 
@@ -56,8 +63,8 @@ export function useInviteActions(): InviteActions {
   };
 
   return {
-    createInvite: role => createInvite(role).catch(showError),
-    shareInvite,
+    createInvites: (role, count) => createInvites(role, count).catch(showError),
+    shareInvites,
     revokeInvite: invite => revokeInvite(invite).catch(showError),
   };
 }

@@ -3,18 +3,22 @@
 import { v4 as createUuid } from 'uuid';
 import {
   fetchAccount,
+  requestAccountDeletion,
   requestInviteRedemption,
+  requestPasswordReset,
   requestSchoolCreation,
   requestSignIn,
   requestSignUp,
 } from '../../services/accountRequests';
 import { hasErrorCode } from '../../services/ApiError';
 import type { ApiClient } from '../../services/apiClient';
+import { requestMemberRemoval, type RemovalOptions } from '../../services/memberRequests';
 import type { ApiSchemas } from '../../types/records';
 import { addUnrevokedToken } from '../persistence/deviceStorage';
+import { selectWorkspace } from '../selectors/session';
 import type { AppThunk } from '../types';
 import { revokeSession } from './revocation';
-import { adoptAccount, eraseAccount } from './sessionLifecycle';
+import { adoptAccount, eraseAccount, handleAccessLost } from './sessionLifecycle';
 
 type AsyncThunk = AppThunk<Promise<void>>;
 
@@ -37,6 +41,10 @@ export function signUp(request: ApiSchemas['SignUpRequest']): AsyncThunk {
   return startSession(api => requestSignUp(api, request));
 }
 
+export function resetPassword(request: ApiSchemas['ResetPasswordRequest']): AsyncThunk {
+  return startSession(api => requestPasswordReset(api, request));
+}
+
 /** Clears this device, unsent changes included, even if the server cannot be told yet. */
 export function signOut(): AsyncThunk {
   return async (dispatch, _getState, { api, storage }) => {
@@ -48,16 +56,36 @@ export function signOut(): AsyncThunk {
   };
 }
 
+/** `completedCode` means that an earlier attempt succeeded, but its response was lost. */
+async function ignoreRepetition(request: Promise<void>, completedCode: string): Promise<void> {
+  try {
+    await request;
+  } catch (error) {
+    if (!hasErrorCode(error, completedCode)) {
+      throw error;
+    }
+  }
+}
+
+/** Rejects with `last_admin` if the school would be deleted too and `deleteSchool` is false. */
+export function deleteAccount(options: { deleteSchool: boolean }): AsyncThunk {
+  return async (dispatch, _getState, { api }) => {
+    await ignoreRepetition(requestAccountDeletion(api, options), 'account_deleted');
+    await dispatch(eraseAccount());
+  };
+}
+
+export function leaveSchool(options: RemovalOptions): AsyncThunk {
+  return async (dispatch, getState, { api }) => {
+    const { userId } = selectWorkspace(getState());
+    await ignoreRepetition(requestMemberRemoval(api, userId, options), 'not_a_member');
+    await dispatch(handleAccessLost('not_a_member'));
+  };
+}
+
 function enterSchool(requestMembership: (api: ApiClient) => Promise<void>): AsyncThunk {
   return async (dispatch, _getState, { api }) => {
-    try {
-      await requestMembership(api);
-    } catch (error) {
-      // An earlier attempt succeeded, but its response was lost.
-      if (!hasErrorCode(error, 'already_a_member')) {
-        throw error;
-      }
-    }
+    await ignoreRepetition(requestMembership(api), 'already_a_member');
     await dispatch(adoptAccount(await fetchAccount(api)));
   };
 }

@@ -1,6 +1,6 @@
 import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
-import { ApiError, hasErrorCode } from '../../services/ApiError';
-import { describeError } from '../../services/errorMessages';
+import { ApiError, hasErrorCode } from '../services/ApiError';
+import { describeError } from '../services/errorMessages';
 
 const INVALID_FIELD_MESSAGE = "We can't accept this. Check it for typos.";
 

@@ -1,13 +1,14 @@
 import { useState, type ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { IconButton } from '../../components/common/IconButton';
-import { FormTextField, type FormTextFieldProps } from '../../components/forms/TextField';
+import { MIN_PASSWORD_LENGTH } from '../../domain/accountSchemas';
 import { useTheme } from '../../hooks/useTheme';
+import { IconButton } from '../common/IconButton';
+import { FormTextField, type FormTextFieldProps } from './TextField';
 
 type CredentialFieldProps<Values extends FieldValues> = Omit<
   FormTextFieldProps<Values, Values>,
   'label'
->;
+> & { label?: string };
 
 export function EmailField<Values extends FieldValues>(
   props: CredentialFieldProps<Values>,
@@ -51,6 +52,35 @@ export function PasswordField<Values extends FieldValues>(
           onPress={() => setIsVisible(!isVisible)}
         />
       }
+      {...props}
+    />
+  );
+}
+
+export function NewPasswordField<Values extends FieldValues>(
+  props: CredentialFieldProps<Values>,
+): ReactElement {
+  return (
+    <PasswordField
+      hint={`At least ${MIN_PASSWORD_LENGTH} characters.`}
+      autoComplete="new-password"
+      {...props}
+    />
+  );
+}
+
+/** An invite code or a reset code. */
+export function CodeField<Values extends FieldValues>(
+  props: FormTextFieldProps<Values, Values>,
+): ReactElement {
+  return (
+    <FormTextField
+      icon="key-outline"
+      placeholder="XXXX-XXXX"
+      autoComplete="off"
+      autoCapitalize="characters"
+      autoCorrect={false}
+      returnKeyType="go"
       {...props}
     />
   );
