@@ -1,4 +1,4 @@
-import { groupBy, memoize, sumBy, uniq } from 'lodash';
+import { countBy, groupBy, memoize, sumBy, uniq, uniqBy } from 'lodash';
 import type { LabelSheet } from '../../constants/labelSheets';
 import type { TagTemplate } from '../../constants/tagTemplates';
 import { getPreferredSheet, type SheetPreferences } from '../labels/sheetChoice';
@@ -47,4 +47,15 @@ export function subtractPrintedCopies(
   return labels
     .map(label => ({ ...label, copies: label.copies - (printedCounts[label.tagId] ?? 0) }))
     .filter(({ copies }) => copies > 0);
+}
+
+/**
+ * Lists the tags whose remaining copies are all in `printedLabels`, which has one element per
+ * printed label.
+ */
+export function listCompletedTagIds(printedLabels: readonly TagLabel[]): string[] {
+  const printedCounts = countBy(printedLabels, 'tagId');
+  return uniqBy(printedLabels, 'tagId')
+    .filter(({ tagId, copies }) => printedCounts[tagId] === copies)
+    .map(({ tagId }) => tagId);
 }

@@ -12,6 +12,11 @@ function openPrintSheet(tags: Tag[], selectedTags = tags): Promise<RenderedApp> 
   });
 }
 
+/** On Avery 5160, the first job ends after 80 copies of the third tag. */
+function buildTagsForTwoJobs(): Tag[] {
+  return [1, 2, 3].map(() => buildTag({ copies: 200, codeType: 'none' }));
+}
+
 async function readServerState(app: RenderedApp) {
   await app.synchronize();
   return {
@@ -79,15 +84,25 @@ describe('printing', () => {
   });
 
   it('prints 600 labels as two jobs of whole sheets', async () => {
-    const app = await openPrintSheet(
-      [1, 2, 3].map(() => buildTag({ copies: 200, codeType: 'none' })),
-    );
+    const app = await openPrintSheet(buildTagsForTwoJobs());
     await pressButton('Print 480 labels');
 
     await pressButton('Print');
 
     await screen.findByText('120 labels printed');
-    expect((await readServerState(app)).labelCounts).toEqual([480, 120]);
+    expect(await readServerState(app)).toEqual({
+      states: ['printed', 'printed', 'printed'],
+      labelCounts: [480, 120],
+    });
+  });
+
+  it('keeps a tag a draft while some of its copies wait for the next job', async () => {
+    const app = await openPrintSheet(buildTagsForTwoJobs());
+
+    await pressButton('Print 480 labels');
+
+    await screen.findByText('480 labels printed, 120 to go');
+    expect((await readServerState(app)).states.sort()).toEqual(['draft', 'printed', 'printed']);
   });
 
   it('prints tags that need different sheets one kind at a time', async () => {

@@ -40,7 +40,7 @@ export function editTag(tag: Tag, changes: Partial<TagValues>): AppThunk {
   };
 }
 
-/** Marks the tags of one print job as printed and records its usage event. */
+/** Marks `tagIds` as printed, and records the usage event of a job of `labelCount` labels. */
 export function recordTagPrint(tagIds: readonly string[], labelCount: number): AppThunk {
   return (dispatch, getState) => {
     const state = getState();

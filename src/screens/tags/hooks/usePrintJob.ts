@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import sumBy from 'lodash/sumBy';
-import uniq from 'lodash/uniq';
 import { useRef } from 'react';
+import { listCompletedTagIds } from '../../../domain/tags/printGroups';
 import type { TagLabel } from '../../../domain/tags/tagLabel';
 import { formatCount, formatNumber } from '../../../domain/text';
 import { useAppDispatch } from '../../../hooks/useAppStore';
@@ -44,7 +44,7 @@ export function usePrintJob(queue: PrintQueue): PrintJobControls {
   const completeJob = (labels: TagLabel[]): void => {
     const remainingCount = sumBy(groups, 'labelCount') - labels.length;
     const summary = `${formatCount(labels.length, 'label')} printed`;
-    dispatch(recordTagPrint(uniq(labels.map(({ tagId }) => tagId)), labels.length));
+    dispatch(recordTagPrint(listCompletedTagIds(labels), labels.length));
     toast.showSuccess(
       remainingCount > 0 ? `${summary}, ${formatNumber(remainingCount)} to go` : summary,
     );
