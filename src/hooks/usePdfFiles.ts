@@ -11,8 +11,11 @@ export interface PdfFileRequest extends PdfRequest {
 }
 
 interface PdfFiles {
-  /** Generates a PDF, keeps it under Recent files and queues its upload. Works offline. */
-  createPdf(request: PdfFileRequest): Promise<LocalFile>;
+  /**
+   * Generates a PDF, keeps it under Recent files and queues its upload. Works offline.
+   * If `signal` is aborted before that, it keeps nothing and rejects once the renderer has ended.
+   */
+  createPdf(request: PdfFileRequest, signal?: AbortSignal): Promise<LocalFile>;
 }
 
 export function usePdfFiles(): PdfFiles {
@@ -20,10 +23,10 @@ export function usePdfFiles(): PdfFiles {
   const { pdf } = usePlatform();
 
   const createPdf = useCallback(
-    async ({ kind, ...request }: PdfFileRequest) => {
+    async ({ kind, ...request }: PdfFileRequest, signal?: AbortSignal) => {
       const source = await pdf.generatePdf(request);
       const isLandscape = request.pageWidthMm > request.pageHeightMm;
-      const { localFile } = await dispatch(addMediaFile(source, { kind, isLandscape }));
+      const { localFile } = await dispatch(addMediaFile(source, { kind, isLandscape }, signal));
       return localFile;
     },
     [dispatch, pdf],

@@ -3,6 +3,7 @@ import { buildTag } from '../../../test/recordBuilders';
 import { renderApp, type RenderedApp } from '../../../test/renderApp';
 import { chooseOption, pressButton } from '../../../test/userActions';
 import type { LocalFile } from '../../platform/FileStorage';
+import { selectMediaFiles } from '../../store/uploads/mediaFileList';
 import type { Tag } from '../../types/records';
 
 function openPrintSheet(tags: Tag[], selectedTags = tags): Promise<RenderedApp> {
@@ -15,6 +16,17 @@ function openPrintSheet(tags: Tag[], selectedTags = tags): Promise<RenderedApp> 
 /** On Avery 5160, the first job ends after 80 copies of the third tag. */
 function buildTagsForTwoJobs(): Tag[] {
   return [1, 2, 3].map(() => buildTag({ copies: 200, codeType: 'none' }));
+}
+
+/** Starts a print, presses Cancel while the renderer runs, and then lets the renderer finish. */
+async function cancelDuringPdfRendering({ platform }: RenderedApp): Promise<void> {
+  let resolvePdf: (file: LocalFile) => void;
+  platform.pdf.generatePdf.mockReturnValue(new Promise(resolve => (resolvePdf = resolve)));
+  await pressButton('Print');
+  await waitFor(() => expect(platform.pdf.generatePdf).toHaveBeenCalled());
+  await pressButton('Cancel');
+  await screen.findByRole('button', { name: 'Print' });
+  await act(async () => resolvePdf(platform.files.createFile('a.pdf', 'application/pdf', '')));
 }
 
 async function readServerState(app: RenderedApp) {
@@ -60,17 +72,19 @@ describe('printing', () => {
   });
 
   it('opens no print dialog after Cancel', async () => {
-    const { platform } = await openPrintSheet([buildTag()]);
-    let resolvePdf: (file: LocalFile) => void;
-    platform.pdf.generatePdf.mockReturnValue(new Promise(resolve => (resolvePdf = resolve)));
-    await pressButton('Print');
-    await waitFor(() => expect(platform.pdf.generatePdf).toHaveBeenCalled());
+    const app = await openPrintSheet([buildTag()]);
 
-    await pressButton('Cancel');
+    await cancelDuringPdfRendering(app);
 
-    await screen.findByRole('button', { name: 'Print' });
-    await act(async () => resolvePdf(platform.files.createFile('a.pdf', 'application/pdf', '')));
-    expect(platform.printer.printPdf).not.toHaveBeenCalled();
+    expect(app.platform.printer.printPdf).not.toHaveBeenCalled();
+  });
+
+  it('adds no recent file after Cancel', async () => {
+    const app = await openPrintSheet([buildTag()]);
+
+    await cancelDuringPdfRendering(app);
+
+    expect(selectMediaFiles(app.getStore().getState())).toEqual([]);
   });
 
   it('reports a PDF that cannot be made and keeps the drafts', async () => {

@@ -28,10 +28,14 @@ function replaceMediaFiles(files: readonly MediaFile[]): AppThunk<Promise<void>>
   };
 }
 
-/** Copies a temporary file into the app's storage and queues its upload. Works offline. */
+/**
+ * Copies a temporary file into the app's storage and queues its upload. Works offline.
+ * Rejects and keeps nothing if `signal` is aborted by the end of the copy.
+ */
 export function addMediaFile(
   source: LocalFile,
   description: Pick<MediaFile, 'kind' | 'isLandscape'>,
+  signal?: AbortSignal,
 ): AppThunk<Promise<{ mediaId: string; localFile: LocalFile }>> {
   return async (dispatch, getState, { platform }) => {
     const file: MediaFile = {
@@ -47,6 +51,10 @@ export function addMediaFile(
     };
     const { key, name } = getFileReference(file);
     const localFile = await platform.files.storeFile({ ...source, name }, key);
+    if (signal?.aborted) {
+      await platform.files.deleteFile(key);
+      throw new Error(`signal was aborted before media file ${file.id} was added`);
+    }
     await dispatch(replaceMediaFiles([file, ...selectMediaFiles(getState())]));
     dispatch(uploadRequested());
     return { mediaId: file.id, localFile };

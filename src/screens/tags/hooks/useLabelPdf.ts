@@ -70,15 +70,13 @@ export function useLabelPdf(): LabelPdfControls {
         onPageBuilt: reportProgress,
       });
       const paper = PAPER_SIZES[sheet.paperSize];
-      return await waitUnlessAborted(
-        createPdf({
-          kind: 'label_sheet',
-          html,
-          fileName: buildLabelFileName(job),
-          pageWidthMm: paper.widthMm,
-          pageHeightMm: paper.heightMm,
-        }),
-      );
+      const request = {
+        html,
+        fileName: buildLabelFileName(job),
+        pageWidthMm: paper.widthMm,
+        pageHeightMm: paper.heightMm,
+      };
+      return await waitUnlessAborted(createPdf({ ...request, kind: 'label_sheet' }, signal));
     } catch (error) {
       if (signal.aborted) {
         return null;
