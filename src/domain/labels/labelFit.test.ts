@@ -29,12 +29,10 @@ describe('findFitProblem', () => {
     expect(findFitProblem([label], getSheet('L7651'))?.canUseQrCode).toBe(true);
   });
 
-  it('reports a name for which a barcode leaves no line', () => {
+  it('accepts a name on a page sticker with a barcode on 5167', () => {
     const label = buildLabel('page-sticker', { code: CODES.ean13 });
 
-    const problem = findFitProblem([label], getSheet('5167'));
-
-    expect(problem).toMatchObject({ type: 'nameDoesNotFit', canUseQrCode: true });
+    expect(findFitProblem([label], getSheet('5167'))).toBeNull();
   });
 
   it('names the student whose name is truncated, without blocking the print', () => {

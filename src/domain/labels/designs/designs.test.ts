@@ -4,6 +4,7 @@ import { TAG_TEMPLATES } from '../../../constants/tagTemplates';
 import { getCodeMetrics } from '../codeMetrics';
 import type { Box } from '../geometry';
 import { createBox, getInkBox, insetBox } from '../geometry';
+import { findProblemType } from '../labelFit';
 import { layoutLabel } from '../layoutLabel';
 import { measureTextEm } from '../measureText';
 import { getLabelSize, getTemplateSize, listSheets } from '../sheets';
@@ -94,17 +95,14 @@ describe.each(TAG_TEMPLATES)('$name', template => {
     expect(problems.filter(Boolean)).toEqual([]);
   });
 
-  it('prints the student name on each of its sheets', () => {
-    const { content } = buildLabel(template.id);
-
-    const sheetsWithoutName = listSheets([template]).filter(
-      sheet =>
-        !layoutLabel(template, content, getLabelSize(sheet)).elements?.some(
-          element => element.type === 'text' && element.text.includes('Amara'),
-        ),
+  it('prints the student name on each of its sheets, with every code that fits', () => {
+    const casesWithoutName = listSheets([template]).flatMap(sheet =>
+      [null, ...Object.values(CODES)]
+        .filter(code => findProblemType(buildLabel(template.id, { code }), sheet) === 'nameDoesNotFit')
+        .map(code => ({ sheetId: sheet.id, code })),
     );
 
-    expect(sheetsWithoutName).toEqual([]);
+    expect(casesWithoutName).toEqual([]);
   });
 
   it('keeps ink 1.5 mm inside the label', () => {

@@ -14,6 +14,8 @@ import type { LabelDesign } from '../types';
 import { createDetail, createHeading } from './textBlocks';
 
 const MIN_HEIGHT_FOR_STAR_ABOVE_MM = 14;
+/** A lower note, as above a barcode on 5167, needs all its height for the title and the name. */
+const MIN_HEIGHT_FOR_PADDING_MM = 5.5;
 
 /** Returns the star's square and the text's box: stacked in a tall note, otherwise side by side. */
 function splitNote(box: Box, starSize: number): [Box, Box] {
@@ -39,7 +41,9 @@ export const drawPageSticker: LabelDesign = (content, size) => {
     return null;
   }
   const note = allocation.textBox;
-  const inner = insetBox(note, 1.6 * scale, Math.min(1.4 * scale, note.height * 0.08));
+  const paddingY =
+    note.height < MIN_HEIGHT_FOR_PADDING_MM ? 0 : Math.min(1.4 * scale, note.height * 0.08);
+  const inner = insetBox(note, 1.6 * scale, paddingY);
   const [starBox, textBox] = splitNote(inner, Math.max(4.4 * scale, 3.6));
   const blocks = [
     createHeading(content.targetLabel, Math.max(3.9 * scale, 3.2)),
