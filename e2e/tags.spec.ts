@@ -184,3 +184,40 @@ test('a tag created, printed and archived offline reaches the server with its ev
     { state: 'archived', printedAt: expect.any(String) },
   ]);
 });
+
+for (const [codeName, expectedHeading] of [
+  ['QR', STUDENT_NAME],
+  ['Barcode', "Charlotte's Web"],
+] as const) {
+  test(`a ${codeName} label printed offline for a duplicate book opens ${expectedHeading} after the merge`, async ({
+    teacher,
+    openDevice,
+  }) => {
+    const page = await openDevice(teacher);
+    await openMenuItem(page, 'Library');
+    await goOffline(page);
+    const existingBook = await createClassWithBook(teacher);
+    await pressButton(page, 'Add book');
+    await page.getByRole('textbox', { name: 'ISBN', exact: true }).fill(ISBN);
+    await page.getByRole('textbox', { name: 'Title' }).fill('Second copy');
+    await pressButton(page, 'Save book');
+    await pressButton(page, 'New tag');
+    await pressButton(page, /^Student:/);
+    await page.getByRole('textbox', { name: 'Find or add a name' }).fill(STUDENT_NAME);
+    await pressButton(page, /^Add “/);
+    await page.getByRole('radio', { name: codeName, exact: true }).click();
+    await pressButton(page, 'Print tag');
+    await pressButton(page, 'Print');
+    const [code] = await decodePdfCodes((await capturePrintedPdf(page)).content);
+    await goOnline(page);
+    await expect
+      .poll(() => teacher.api.listRecords('tags'))
+      .toMatchObject([{ targetId: existingBook.id, codeValue: ISBN, state: 'printed' }]);
+    await page.getByRole('heading', { name: "Charlotte's Web" }).waitFor();
+    await pressButton(page, 'Back');
+
+    await scanPrintedCode(page, code);
+
+    await expect(page.getByRole('heading', { name: expectedHeading })).toBeVisible();
+  });
+}
