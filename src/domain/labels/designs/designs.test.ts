@@ -98,7 +98,9 @@ describe.each(TAG_TEMPLATES)('$name', template => {
   it('prints the student name on each of its sheets, with every code that fits', () => {
     const casesWithoutName = listSheets([template]).flatMap(sheet =>
       [null, ...Object.values(CODES)]
-        .filter(code => findProblemType(buildLabel(template.id, { code }), sheet) === 'nameDoesNotFit')
+        .filter(
+          code => findProblemType(buildLabel(template.id, { code }), sheet) === 'nameDoesNotFit',
+        )
         .map(code => ({ sheetId: sheet.id, code })),
     );
 
