@@ -9,13 +9,15 @@ import {
 import { startSyncedDevice } from '../../../test/startSyncedDevice';
 import { selectTaggedBookCount } from '../selectors/books';
 import { selectFailures } from '../selectors/sync';
-import { deleteBooks, moveBooks } from './bookActions';
+import { moveBooks } from './bookActions';
+import { deleteRecords } from './recordActions';
 
 const classGroup = buildClass();
 const subject = buildSubject();
 const colleague = buildMember();
 const book = buildBook({ classId: classGroup.id, gradeLevel: '2' });
 const printedTag = buildTag({ targetId: book.id, state: 'printed' });
+const draftTag = buildTag({ targetId: book.id });
 const planFields = { classId: classGroup.id, subjectId: subject.id, bookIds: [book.id] };
 const ownPlan = buildPlan(planFields);
 const records = {
@@ -23,26 +25,38 @@ const records = {
   classes: [classGroup],
   subjects: [subject],
   books: [book],
-  tags: [printedTag, buildTag({ targetId: book.id })],
+  tags: [printedTag, draftTag],
   plans: [ownPlan, buildPlan({ ...planFields, ownerId: colleague.id })],
 };
 
-describe('deleteBooks', () => {
+describe('deleting a book', () => {
   it('deletes draft tags and archives printed ones while offline', async () => {
     const { device } = await startSyncedDevice({ records });
     device.goOffline();
 
-    device.dispatch(deleteBooks([book]));
+    device.dispatch(deleteRecords('books', [book]));
 
     expect(device.listRecords('tags')).toMatchObject([{ id: printedTag.id, state: 'archived' }]);
     expect(selectTaggedBookCount(device.state)).toBe(0);
+  });
+
+  it('archives a draft that another device printed before the deletion was sent', async () => {
+    const { device, school } = await startSyncedDevice({ records });
+    device.goOffline();
+    device.dispatch(deleteRecords('books', [book]));
+    school.putRecord('tags', { ...draftTag, state: 'printed' });
+
+    device.goOnline();
+    await device.synchronize();
+
+    expect(device.findRecord('tags', draftTag.id)).toMatchObject({ state: 'archived' });
   });
 
   it("unlinks the book from the user's plans while offline", async () => {
     const { device } = await startSyncedDevice({ records });
     device.goOffline();
 
-    device.dispatch(deleteBooks([book]));
+    device.dispatch(deleteRecords('books', [book]));
 
     expect(device.findRecord('plans', ownPlan.id)?.bookIds).toEqual([]);
   });
@@ -50,7 +64,7 @@ describe('deleteBooks', () => {
   it("syncs without a rejection when a colleague's plan uses the book", async () => {
     const { device } = await startSyncedDevice({ records });
 
-    device.dispatch(deleteBooks([book]));
+    device.dispatch(deleteRecords('books', [book]));
     await device.synchronize();
 
     expect(selectFailures(device.state)).toEqual([]);

@@ -2,9 +2,8 @@ import { getGradeForClass } from '../../domain/books/bookForm';
 import type { BookDependents } from '../../domain/books/deletion';
 import type { Book } from '../../types/records';
 import { createListSelector, selectRecord } from '../selectors/records';
-import { selectWorkspace } from '../selectors/session';
 import type { AppThunk, RootState } from '../types';
-import { deleteRecords, updateRecords } from './recordActions';
+import { updateRecords } from './recordActions';
 
 const selectTags = createListSelector('tags');
 const selectPlans = createListSelector('plans');
@@ -16,31 +15,6 @@ export function selectBookDependents(state: RootState, books: readonly Book[]): 
     draftTags: tags.filter(tag => tag.state === 'draft'),
     printedTags: tags.filter(tag => tag.state === 'printed'),
     plans: selectPlans(state).filter(plan => plan.bookIds.some(id => bookIds.has(id))),
-  };
-}
-
-/** The server detaches tags and plans too; doing it here shows the result while offline. */
-export function deleteBooks(books: readonly Book[]): AppThunk {
-  return (dispatch, getState) => {
-    const { userId } = selectWorkspace(getState());
-    const { draftTags, printedTags, plans } = selectBookDependents(getState(), books);
-    const bookIds = new Set(books.map(book => book.id));
-    const tagUpdates = printedTags.map(record => ({
-      record,
-      changes: { state: 'archived' as const },
-    }));
-    // Only its owner may edit a plan, so other members' plans are left to the server.
-    const planUpdates = plans
-      .filter(plan => plan.ownerId === userId)
-      .map(record => ({
-        record,
-        changes: { bookIds: record.bookIds.filter(id => !bookIds.has(id)) },
-      }));
-
-    dispatch(updateRecords('tags', tagUpdates));
-    dispatch(updateRecords('plans', planUpdates));
-    dispatch(deleteRecords('tags', draftTags));
-    dispatch(deleteRecords('books', books));
   };
 }
 

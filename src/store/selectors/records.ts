@@ -1,6 +1,7 @@
 /** Reads records with the user's waiting edits applied. */
 
 import type { PulledResourceName, RecordTypes } from '../../types/records';
+import { addBookCascade, detachPlan, detachTag } from '../records/bookCascade';
 import { createOverlay, type Overlay } from '../records/overlay';
 import { findRecord, type Shard, type Table } from '../records/table';
 import type { RootState } from '../types';
@@ -13,8 +14,8 @@ const OVERLAYS: { [R in PulledResourceName]: Overlay<R> } = {
   subjects: createOverlay('subjects'),
   students: createOverlay('students'),
   books: createOverlay('books'),
-  tags: createOverlay('tags'),
-  plans: createOverlay('plans'),
+  tags: addBookCascade<'tags'>(createOverlay('tags'), detachTag),
+  plans: addBookCascade<'plans'>(createOverlay('plans'), detachPlan),
   slots: createOverlay('slots'),
   entries: createOverlay('entries'),
 };

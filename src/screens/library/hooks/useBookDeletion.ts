@@ -3,7 +3,8 @@ import { formatCount } from '../../../domain/text';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { useConfirm } from '../../../hooks/useConfirm';
 import { useToast } from '../../../hooks/useToast';
-import { deleteBooks, selectBookDependents } from '../../../store/records/bookActions';
+import { selectBookDependents } from '../../../store/records/bookActions';
+import { deleteRecords } from '../../../store/records/recordActions';
 import type { Book } from '../../../types/records';
 
 /**
@@ -25,7 +26,7 @@ export function useBookDeletion(onDeleted: () => void): (books: readonly Book[])
       isDestructive: true,
     });
     if (isConfirmed) {
-      store.dispatch(deleteBooks(books));
+      store.dispatch(deleteRecords('books', books));
       onDeleted();
       showSuccess(onlyBook ? 'Book deleted' : `${bookCount} deleted`);
     }
