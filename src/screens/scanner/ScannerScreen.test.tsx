@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildBook, buildClass, buildTag } from '../../../test/recordBuilders';
 import { renderApp, type RenderAppOptions } from '../../../test/renderApp';
 import type { CameraPermission } from '../../platform/Camera';
+import { selectFailures } from '../../store/selectors/sync';
 
 const ISBN = '9781234567897';
 const TAG_ID = '1a2b3c4d-0000-4000-8000-000000000001';
@@ -23,6 +24,17 @@ async function openScannerWithPermission(permission: CameraPermission) {
   app.platform.camera.permission = permission;
   app.navigate('Scanner');
   return app;
+}
+
+function typeCode(code: string) {
+  fireEvent.press(screen.getByRole('button', { name: 'Type a code' }));
+  fireEvent.changeText(screen.getByLabelText('ISBN or tag code'), code);
+  fireEvent.press(screen.getByRole('button', { name: /^(Add|Find) book$/ }));
+}
+
+async function undoLastScan() {
+  const [button] = await screen.findAllByRole('button', { name: /^Undo/ });
+  fireEvent.press(button);
 }
 
 describe('camera access', () => {
@@ -116,10 +128,8 @@ describe('one book', () => {
 
   it('shows a mistyped ISBN under its field', async () => {
     await openScanner();
-    fireEvent.press(screen.getByRole('button', { name: 'Type a code' }));
 
-    fireEvent.changeText(screen.getByLabelText('ISBN or tag code'), '9780000000001');
-    fireEvent.press(screen.getByRole('button', { name: 'Find book' }));
+    typeCode('9780000000001');
 
     expect(screen.getByText('That ISBN has a mistyped digit.')).toBeOnTheScreen();
   });
@@ -175,7 +185,7 @@ describe('whole shelf', () => {
     const { camera, school, synchronize } = await openBatchScan();
     camera.detectCode(ISBN);
 
-    fireEvent.press(await screen.findByRole('button', { name: /^Undo/ }));
+    await undoLastScan();
     await synchronize();
 
     expect(school.listRecords('books')).toEqual([]);
@@ -185,7 +195,7 @@ describe('whole shelf', () => {
     const app = await openBatchScan({ books: [buildBook({ isbn: ISBN, copies: 1 })] });
     app.camera.detectCode(ISBN);
 
-    fireEvent.press(await screen.findByRole('button', { name: /^Undo/ }));
+    await undoLastScan();
     await app.synchronize();
 
     expect(app.school.listRecords('books')).toMatchObject([{ copies: 1 }]);
@@ -198,10 +208,67 @@ describe('whole shelf', () => {
     app.school.putRecord('books', buildBook({ isbn: ISBN, copies: 2 }));
     await app.setOffline(false);
 
-    fireEvent.press(await screen.findByRole('button', { name: /^Undo/ }));
+    await undoLastScan();
     await app.synchronize();
 
     expect(app.school.listRecords('books')).toMatchObject([{ copies: 2 }]);
+  });
+
+  it('takes an undone copy from the waiting duplicate, not from the merged book', async () => {
+    const app = await openBatchScan();
+    await app.setOffline(true);
+    app.camera.detectCode(ISBN);
+    typeCode(ISBN);
+    app.school.putRecord('books', buildBook({ isbn: ISBN, copies: 5 }));
+    await app.setOffline(false);
+    await app.synchronize();
+
+    await undoLastScan();
+    await app.synchronize();
+
+    expect(app.school.listRecords('books')).toMatchObject([{ copies: 5 }]);
+    expect(selectFailures(app.getStore().getState())).toMatchObject([{ record: { copies: 1 } }]);
+  });
+
+  it('refuses to undo a copy after a colleague has lowered the count', async () => {
+    const book = buildBook({ isbn: ISBN, copies: 2 });
+    const app = await openBatchScan({ books: [book] });
+    app.camera.detectCode(ISBN);
+    await app.synchronize();
+    app.school.putRecord('books', book);
+    await app.synchronize();
+
+    await undoLastScan();
+    await app.synchronize();
+
+    expect(app.school.listRecords('books')).toMatchObject([{ copies: 2 }]);
+    expect(screen.getByText(/has changed since you scanned it/)).toBeOnTheScreen();
+  });
+
+  it('refuses to undo a new book that a colleague has tagged', async () => {
+    const app = await openBatchScan();
+    app.camera.detectCode(ISBN);
+    await app.synchronize();
+    app.school.putRecord('tags', buildTag({ targetId: app.school.listRecords('books')[0]?.id }));
+    await app.synchronize();
+
+    await undoLastScan();
+    await app.synchronize();
+
+    expect(app.school.listRecords('books')).toHaveLength(1);
+  });
+
+  it('queues no deletion of a synced book when its scan is undone offline', async () => {
+    const app = await openBatchScan();
+    app.camera.detectCode(ISBN);
+    await app.synchronize();
+    await app.setOffline(true);
+
+    await undoLastScan();
+    await app.setOffline(false);
+    await app.synchronize();
+
+    expect(app.school.listRecords('books')).toHaveLength(1);
   });
 
   it('passes the scanned books on to the templates', async () => {

@@ -1,9 +1,9 @@
 import { useRef, useState } from 'react';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useRecordActions } from '../../hooks/useRecordActions';
-import { failuresDiscarded } from '../../store/outbox/outboxSlice';
+import { useToast } from '../../hooks/useToast';
+import { undoScan, type ScanUndoRefusal } from '../../store/records/scanUndo';
 import { selectRecord } from '../../store/selectors/records';
-import { selectFailures } from '../../store/selectors/sync';
 import type { Book } from '../../types/records';
 
 export interface BatchScanSettings {
@@ -29,14 +29,21 @@ export interface BatchScan {
 
 const DEFAULT_SETTINGS = { classId: null, subjectId: null, shouldSkipCatalogued: false };
 
+const UNDO_REFUSAL_MESSAGES: Record<ScanUndoRefusal, string> = {
+  book_changed: 'This book has changed since you scanned it. Check its copies in the Library.',
+  book_in_use: 'This book now has a tag or is in a plan. You can delete it in the Library.',
+  offline: 'Your school already has this book. Undo it when you are back online.',
+};
+
 /** "Whole shelf": every scan is saved at once, so leaving the screen loses nothing. */
 export function useBatchScan(): BatchScan {
   const store = useAppStore();
-  const { createRecord, deleteRecords, adjustBookCopies } = useRecordActions();
+  const { createRecord, adjustBookCopies } = useRecordActions();
+  const { showError } = useToast();
   const [entries, setEntries] = useState<BatchScanEntry[]>([]);
   const [settings, setSettings] = useState<BatchScanSettings>(DEFAULT_SETTINGS);
   const nextKey = useRef(0);
-  const createdBookIds = useRef(new Set<string>());
+  const initialCopyCounts = useRef(new Map<string, number>());
 
   const addEntry = (entry: BatchScanEntry): void => setEntries(current => [entry, ...current]);
 
@@ -48,7 +55,7 @@ export function useBatchScan(): BatchScan {
     const gradeLevel = selectRecord(store.getState(), 'classes', classId)?.gradeLevel || null;
     const values = { title: isbn, isbn, isLookupPending: true, classId, subjectId, gradeLevel };
     const book = createRecord('books', values);
-    createdBookIds.current.add(book.id);
+    initialCopyCounts.current.set(book.id, 0);
     addEntry({ key: nextKey.current++, bookId: book.id, outcome: 'created' });
   };
 
@@ -57,24 +64,23 @@ export function useBatchScan(): BatchScan {
       skipBook(book.id);
       return;
     }
+    if (!initialCopyCounts.current.has(book.id)) {
+      initialCopyCounts.current.set(book.id, book.copies);
+    }
     adjustBookCopies(book, 1);
     const copyCount = book.copies + 1;
     addEntry({ key: nextKey.current++, bookId: book.id, outcome: 'copyAdded', copyCount });
   };
 
-  const undoEntry = (entry: BatchScanEntry): void => {
-    const state = store.getState();
-    const book = selectRecord(state, 'books', entry.bookId);
-    // The server already had this ISBN, so the scanned copy is still waiting on the sync screen.
-    const duplicate = selectFailures(state).find(({ record }) => record.id === entry.bookId);
-    if (entry.outcome === 'created' && duplicate) {
-      store.dispatch(failuresDiscarded([duplicate.id]));
-    } else if (book && book.copies > 1) {
-      adjustBookCopies(book, -1);
-    } else if (book && createdBookIds.current.has(book.id)) {
-      deleteRecords('books', [book]);
+  const undoEntry = ({ key, bookId }: BatchScanEntry): void => {
+    const scans = entries.filter(entry => entry.bookId === bookId && entry.outcome !== 'skipped');
+    const expectedCopyCount = (initialCopyCounts.current.get(bookId) ?? 0) + scans.length;
+    const refusal = store.dispatch(undoScan(bookId, expectedCopyCount));
+    if (refusal) {
+      showError(UNDO_REFUSAL_MESSAGES[refusal]);
+    } else {
+      setEntries(current => current.filter(entry => entry.key !== key));
     }
-    setEntries(current => current.filter(({ key }) => key !== entry.key));
   };
 
   return {

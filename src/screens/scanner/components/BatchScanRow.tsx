@@ -6,6 +6,7 @@ import { AppText } from '../../../components/common/AppText';
 import { Card } from '../../../components/common/Card';
 import { TextButton } from '../../../components/common/TextButton';
 import { spacing } from '../../../constants/theme';
+import { isMissingTitle, isUntitled } from '../../../domain/books/titles';
 import { useAppSelector } from '../../../hooks/useAppStore';
 import { useRecord } from '../../../hooks/useRecord';
 import { selectIsOnline } from '../../../store/selectors/sync';
@@ -13,16 +14,19 @@ import type { Book } from '../../../types/records';
 import type { BatchScanEntry } from '../useBatchScan';
 
 function describeEntry(entry: BatchScanEntry, book: Book, isOnline: boolean): string {
-  if (entry.outcome === 'copyAdded') {
-    return `Another copy, now ${entry.copyCount}`;
-  }
   if (entry.outcome === 'skipped') {
     return 'Already catalogued, skipped';
   }
-  if (book.isLookupPending) {
-    return isOnline ? 'New book, finding its title…' : 'New book, title comes once online';
+  if (book.id !== entry.bookId) {
+    return 'A colleague added it first';
   }
-  return book.title === book.isbn ? 'New book, title not found' : 'New book';
+  if (entry.outcome === 'copyAdded') {
+    return `Another copy, now ${entry.copyCount}`;
+  }
+  if (book.isLookupPending) {
+    return isOnline ? 'Finding its title…' : 'Title comes once online';
+  }
+  return isUntitled(book) ? 'Title not found' : 'New book';
 }
 
 interface BatchScanRowProps {
@@ -49,7 +53,7 @@ export function BatchScanRow({ entry, onUndo }: BatchScanRowProps): ReactElement
           {describeEntry(entry, book, isOnline)}
         </AppText>
       </View>
-      {book.title === book.isbn && !book.isLookupPending && (
+      {isMissingTitle(book) && (
         <TextButton
           isSmall
           label="Name"
