@@ -18,7 +18,7 @@ import { useScanner, type ScanMode } from './useScanner';
 
 const HINTS: Record<ScanMode, string> = {
   single: 'Point at a barcode or a tag.',
-  batch: 'Keep scanning. Each book is added for you.',
+  batch: 'Each scan adds a book.',
 };
 
 export function ScannerScreen(): ReactElement {
@@ -33,45 +33,48 @@ export function ScannerScreen(): ReactElement {
   return (
     <View style={styles.screen}>
       {isFocused && <StatusBar barStyle="light-content" />}
-      {isCameraShown && (
-        <CameraPicture
-          camera={camera}
-          isActive={isFocused && scanner.ambiguousTags.length === 0}
-          onScan={scanner.scanCode}
-        />
-      )}
-      <ThemeContext value={darkTheme}>
-        <ScannerHeader
-          camera={camera}
-          mode={scanner.mode}
-          onChangeMode={scanner.setMode}
-          isTyping={isTyping}
-          onToggleTyping={() => setIsTyping(!isTyping)}
-        />
-        {isBlocked || isTyping ? (
-          <KeyboardAwareScrollView
-            bottomOffset={FOOTER_HEIGHT}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.manualEntry}
-          >
-            {isBlocked && <CameraAccessMessage status={status} />}
-            <Card style={styles.form}>
-              <ManualCodeForm
-                submitLabel={scanner.mode === 'batch' ? 'Add book' : 'Find book'}
-                findProblem={scanner.findProblem}
-                onSubmit={scanner.scanCode}
-                autoFocus={isTyping}
-              />
-            </Card>
-          </KeyboardAwareScrollView>
-        ) : (
-          <Viewfinder hint={HINTS[scanner.mode]}>
-            {scanner.problem && (
-              <ScanProblemCard problem={scanner.problem} onTypeCode={() => setIsTyping(true)} />
-            )}
-          </Viewfinder>
+      {/* The picture ends at the panel, so that its centre, where the camera focuses, is in view. */}
+      <View style={styles.scanArea}>
+        {isCameraShown && (
+          <CameraPicture
+            camera={camera}
+            isActive={isFocused && scanner.ambiguousTags.length === 0}
+            onScan={scanner.scanCode}
+          />
         )}
-      </ThemeContext>
+        <ThemeContext value={darkTheme}>
+          <ScannerHeader
+            camera={camera}
+            mode={scanner.mode}
+            onChangeMode={scanner.setMode}
+            isTyping={isTyping}
+            onToggleTyping={() => setIsTyping(!isTyping)}
+          />
+          {isBlocked || isTyping ? (
+            <KeyboardAwareScrollView
+              bottomOffset={FOOTER_HEIGHT}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.manualEntry}
+            >
+              {isBlocked && <CameraAccessMessage status={status} />}
+              <Card style={styles.form}>
+                <ManualCodeForm
+                  submitLabel={scanner.mode === 'batch' ? 'Add book' : 'Find book'}
+                  findProblem={scanner.findProblem}
+                  onSubmit={scanner.scanCode}
+                  autoFocus={isTyping}
+                />
+              </Card>
+            </KeyboardAwareScrollView>
+          ) : (
+            <Viewfinder hint={HINTS[scanner.mode]}>
+              {scanner.problem && (
+                <ScanProblemCard problem={scanner.problem} onTypeCode={() => setIsTyping(true)} />
+              )}
+            </Viewfinder>
+          )}
+        </ThemeContext>
+      </View>
       {scanner.mode === 'batch' && <BatchScanPanel batch={scanner.batch} />}
       <TagChoiceSheet tags={scanner.ambiguousTags} onClose={scanner.clearAmbiguousTags} />
     </View>
@@ -80,6 +83,7 @@ export function ScannerScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: darkTheme.colors.background },
+  scanArea: { flex: 1 },
   manualEntry: { width: '100%', maxWidth: 480, alignSelf: 'center', padding: spacing.gutter },
   form: { padding: spacing.lg },
 });
