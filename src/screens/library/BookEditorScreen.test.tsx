@@ -187,4 +187,16 @@ describe('editing a book', () => {
 
     expect(screen.getByText('This book has been deleted')).toBeOnTheScreen();
   });
+
+  it('keeps typed text when the book is deleted elsewhere, and saves it as a new book', async () => {
+    const records = { books: [book] };
+    const app = await renderApp({ route: ['BookEditor', { bookId: book.id }], records });
+    typeText('Title', 'Moon');
+    app.school.deleteRecord('books', book.id);
+    await app.synchronize();
+
+    await saveBook(app);
+
+    expect(app.school.listRecords('books')).toMatchObject([{ title: 'Moon' }]);
+  });
 });

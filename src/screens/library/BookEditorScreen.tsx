@@ -19,8 +19,9 @@ export function BookEditorScreen({ route }: ScreenProps<'BookEditor'>): ReactEle
   const state = useBookForm(book, isbn);
   const { submitForm, acceptScan, openDuplicate } = useBookSubmission(state);
   const { duplicate, form } = state;
+  const isDeleted = bookId !== undefined && !book;
 
-  if (bookId && !book) {
+  if (isDeleted && !form.formState.isDirty) {
     return (
       <Screen title="Edit book">
         <NotFoundState noun="book" />
@@ -37,6 +38,12 @@ export function BookEditorScreen({ route }: ScreenProps<'BookEditor'>): ReactEle
       }
     >
       <ScrollContent>
+        {isDeleted && (
+          <Notice
+            tone="warning"
+            message="This book was deleted on another device. Save to add it again."
+          />
+        )}
         <IsbnField state={state} onScan={acceptScan} />
         {duplicate && !book && (
           <Notice

@@ -21,7 +21,7 @@ const LOOKUP_FIELDS = ['title', 'author'] as const;
 
 export interface BookFormState {
   form: UseFormReturn<BookFormInput, unknown, BookFormOutput>;
-  /** The book as it was when the form opened; undefined for a new one. */
+  /** The book as it was when the form opened; undefined for a new one, or once it is deleted. */
   initialBook: Book | undefined;
   /** Another book that has the ISBN in the form. */
   duplicate: Book | undefined;
@@ -31,10 +31,11 @@ export interface BookFormState {
 
 export function useBookForm(book: Book | undefined, initialIsbn?: string): BookFormState {
   const store = useAppStore();
-  const [initialBook] = useState(book);
+  const [openedBook] = useState(book);
+  const initialBook = book && openedBook;
   const form = useForm({
     resolver: zodResolver(bookFormSchema),
-    defaultValues: buildBookFormInput(initialBook, initialIsbn),
+    defaultValues: buildBookFormInput(openedBook, initialIsbn),
   });
   const isbn = parseCompleteIsbn(useWatch({ control: form.control, name: 'isbn' }));
   const duplicate = useAppSelector(state => selectDuplicateBook(state, isbn, book?.id));
@@ -53,7 +54,7 @@ export function useBookForm(book: Book | undefined, initialIsbn?: string): BookF
     }
     lastDetails.current = details;
   };
-  const needsLookup = !initialBook || isbn !== initialBook.isbn || isUntitled(initialBook);
+  const needsLookup = !openedBook || isbn !== openedBook.isbn || isUntitled(openedBook);
   const lookupStatus = useIsbnLookup(needsLookup && !duplicate ? isbn : null, fillEmptyFields);
 
   const changeClass = (classId: string | null): void => {
