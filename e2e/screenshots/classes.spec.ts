@@ -4,7 +4,7 @@ import { openMenuItem, pressButton } from '../support/navigation';
 import { takeScreenshots } from '../support/screenshots';
 
 test('classes and subjects', async ({ openDevice }) => {
-  const page = await openDevice(TEST_LOGINS.maya);
+  const page = await openDevice(TEST_LOGINS.admin);
   await openMenuItem(page, 'Classes & Subjects');
   await takeScreenshots(page, 'classes');
 

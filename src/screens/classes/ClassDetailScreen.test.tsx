@@ -2,8 +2,10 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import {
   buildBook,
   buildClass,
+  buildEntry,
   buildMember,
   buildPlan,
+  buildSlot,
   buildStudent,
   buildSubject,
 } from '../../../test/recordBuilders';
@@ -93,6 +95,18 @@ it("sends a teacher to an administrator when a colleague's plan uses the class",
   await pressButton('Move and delete');
 
   expect(await screen.findByText(/needs an administrator/)).toBeOnTheScreen();
+});
+
+it('tells a teacher at once that a timetabled class needs an administrator', async () => {
+  const subject = buildSubject();
+  const slot = buildSlot();
+  const entry = buildEntry({ classId, subjectId: subject.id, slotId: slot.id });
+  await openClass({ subjects: [subject], slots: [slot], entries: [entry] });
+
+  await pressButton('Delete class');
+
+  expect(await screen.findByText(/needs an administrator/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Move and delete' })).toBeNull();
 });
 
 it('says so when the class is deleted on another device', async () => {

@@ -10,9 +10,13 @@ import { useAppSelector } from '../../../hooks/useAppStore';
 import { useClassOptions, useSubjectOptions } from '../../../hooks/useSchoolOptions';
 import { hasErrorCode } from '../../../services/ApiError';
 import { describeError } from '../../../services/errorMessages';
+import { selectIsAdmin } from '../../../store/selectors/session';
 import { selectIsOnline } from '../../../store/selectors/sync';
 import type { UsageCounts } from '../../../store/selectors/usageCounts';
 import type { GroupingDeletion } from '../useGroupingDeletion';
+
+const ADMIN_REQUIRED_MESSAGE =
+  "This would change the timetable or a colleague's plans, so it needs an administrator.";
 
 function describeUsage({ bookCount, planCount, entryCount }: UsageCounts): string {
   return [
@@ -26,7 +30,7 @@ function describeUsage({ bookCount, planCount, entryCount }: UsageCounts): strin
 
 function describeRefusal(error: unknown): string {
   if (hasErrorCode(error, 'forbidden')) {
-    return "This would change the timetable or a colleague's plans, so it needs an administrator.";
+    return ADMIN_REQUIRED_MESSAGE;
   }
   if (hasErrorCode(error, 'class_clash')) {
     return 'Both classes have a lesson in the same period. Move one in the timetable first.';
@@ -38,6 +42,7 @@ export function ReassignSheet({ deletion }: { deletion: GroupingDeletion }): Rea
   const classOptions = useClassOptions();
   const subjectOptions = useSubjectOptions();
   const isOnline = useAppSelector(selectIsOnline);
+  const isAdmin = useAppSelector(selectIsAdmin);
   const [targetId, setTargetId] = useState<string | null>(null);
   const [isSaving, setIsSaving] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
@@ -46,11 +51,25 @@ export function ReassignSheet({ deletion }: { deletion: GroupingDeletion }): Rea
   }
 
   const { record, usage } = deletion.reassignment;
+  const title = `${record.name} is still in use`;
   const isClass = deletion.resource === 'classes';
   const noun = isClass ? 'class' : 'subject';
   const options = (isClass ? classOptions : subjectOptions).filter(
     item => item.value !== record.id,
   );
+
+  if (usage.entryCount > 0 && !isAdmin) {
+    return (
+      <BottomSheet
+        title={title}
+        isOpen={deletion.isReassignmentOpen}
+        onClose={deletion.closeReassignment}
+        footer={<Notice tone="warning" message={ADMIN_REQUIRED_MESSAGE} />}
+      >
+        <AppText color="textMuted">It has {describeUsage(usage)}.</AppText>
+      </BottomSheet>
+    );
+  }
 
   const reassignAndDelete = async (): Promise<void> => {
     setIsSaving(true);
@@ -65,7 +84,7 @@ export function ReassignSheet({ deletion }: { deletion: GroupingDeletion }): Rea
 
   return (
     <BottomSheet
-      title={`${record.name} is still in use`}
+      title={title}
       isOpen={deletion.isReassignmentOpen}
       onClose={deletion.closeReassignment}
       onClosed={() => {
