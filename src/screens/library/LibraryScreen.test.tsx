@@ -27,7 +27,7 @@ function renderLibrary(options: RenderAppOptions = {}): Promise<RenderedApp> {
 
 function getListedTitles(): string[] {
   return screen
-    .queryAllByLabelText(/, (Tagged|No tag yet)$/)
+    .queryAllByLabelText(/, (Tagged|Not tagged)$/)
     .map(row => row.props.accessibilityLabel.split(',')[0])
     .sort();
 }

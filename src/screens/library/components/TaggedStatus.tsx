@@ -4,7 +4,7 @@ import { Badge } from '../../../components/common/Badge';
 import { accents } from '../../../constants/theme';
 
 export function describeTaggedStatus(isTagged: boolean): string {
-  return isTagged ? 'Tagged' : 'No tag yet';
+  return isTagged ? 'Tagged' : 'Not tagged';
 }
 
 export function TaggedStatus({ isTagged }: { isTagged: boolean }): ReactElement {
