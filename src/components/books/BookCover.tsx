@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { accents, fonts, radii } from '../../constants/theme';
+import { isUntitled } from '../../domain/books/titles';
 import { getInitials } from '../../domain/text';
 import { useCoverUri } from '../../hooks/useCoverUri';
 import { useRecord } from '../../hooks/useRecord';
@@ -33,7 +34,7 @@ export function BookCover({ book, width = 46 }: BookCoverProps): ReactElement {
     <View aria-hidden style={[styles.cover, frame]}>
       <View style={[styles.circle, { width: width * 1.3, height: width * 1.3 }]} />
       <View style={styles.spine} />
-      {book.title === book.isbn ? (
+      {isUntitled(book) ? (
         <Icon name="barcode-outline" size={width / 2} color={styles.initials.color} />
       ) : (
         <AppText

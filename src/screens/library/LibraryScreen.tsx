@@ -9,12 +9,12 @@ import { EmptyState } from '../../components/states/EmptyState';
 import { formatNumber } from '../../domain/text';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
+import { useSelection } from '../../hooks/useSelection';
 import { selectBookCount } from '../../store/selectors/books';
 import type { ScreenProps } from '../../types/navigation';
 import { BookList } from './components/BookList';
 import { LibraryToolbar } from './components/LibraryToolbar';
 import { MoveBooksSheet } from './components/MoveBooksSheet';
-import { useBookSelection } from './hooks/useBookSelection';
 import { useBulkActions } from './hooks/useBulkActions';
 import { useLibrary } from './hooks/useLibrary';
 
@@ -23,7 +23,7 @@ export function LibraryScreen({ navigation, route }: ScreenProps<'Library'>): Re
   const hasBooks = useAppSelector(selectBookCount) > 0;
   const refreshControl = useRefreshControl();
   const library = useLibrary(isTagged);
-  const selection = useBookSelection();
+  const selection = useSelection();
   const { moveSheet, moveSelected, deleteSelected, tagSelected } = useBulkActions(selection);
   const isSelecting = selection.selectedIds !== null;
   const selectedCount = selection.selectedIds?.size ?? 0;

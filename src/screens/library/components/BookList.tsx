@@ -5,8 +5,8 @@ import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } 
 import { ContentList } from '../../../components/layout/ContentList';
 import { flattenGroups, type BookListItem } from '../../../domain/books/grouping';
 import { isMissingTitle } from '../../../domain/books/titles';
+import type { Selection } from '../../../hooks/useSelection';
 import type { Book } from '../../../types/records';
-import type { BookSelection } from '../hooks/useBookSelection';
 import type { LibraryState } from '../hooks/useLibrary';
 import { BookRow } from './BookRow';
 import { GroupHeading } from './GroupHeading';
@@ -15,7 +15,7 @@ import { NoMatchesState } from './NoMatchesState';
 
 interface BookListProps {
   library: LibraryState;
-  selection: BookSelection;
+  selection: Selection;
 }
 
 function getItemKey(item: BookListItem): string {
@@ -54,7 +54,7 @@ export function BookList({ library, selection }: BookListProps): ReactElement {
         book={item.book}
         isSelected={selection.selectedIds?.has(item.book.id)}
         onOpen={openBook}
-        onToggle={selection.toggleBook}
+        onToggle={selection.toggleId}
       />
     ) : (
       <GroupHeading

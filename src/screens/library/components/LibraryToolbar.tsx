@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { TextButton } from '../../../components/common/TextButton';
 import { SearchField } from '../../../components/forms/SearchField';
 import { spacing } from '../../../constants/theme';
-import type { BookSelection } from '../hooks/useBookSelection';
+import type { Selection } from '../../../hooks/useSelection';
 import type { LibraryState } from '../hooks/useLibrary';
 import { ArrangementButton } from './ArrangementButton';
 import { LibraryFilters } from './LibraryFilters';
@@ -11,18 +11,18 @@ import { TransferButton } from './TransferButton';
 
 interface LibraryToolbarProps {
   library: LibraryState;
-  selection: BookSelection;
+  selection: Selection;
 }
 
 function SelectAllButton({ library, selection }: LibraryToolbarProps): ReactElement {
   const { entries } = library.results;
-  const { selectedIds, selectBooks } = selection;
+  const { selectedIds, selectIds } = selection;
   const isAllSelected = entries.every(({ book }) => selectedIds?.has(book.id));
   const selectAll = (): void =>
-    selectBooks([...(selectedIds ?? []), ...entries.map(({ book }) => book.id)]);
+    selectIds([...(selectedIds ?? []), ...entries.map(({ book }) => book.id)]);
 
   return isAllSelected ? (
-    <TextButton isSmall label="Select none" onPress={() => selectBooks([])} />
+    <TextButton isSmall label="Select none" onPress={() => selectIds([])} />
   ) : (
     <TextButton isSmall label="Select all" onPress={selectAll} />
   );
@@ -50,7 +50,7 @@ export function LibraryToolbar({
           ) : (
             <>
               <TransferButton />
-              <TextButton isSmall label="Select" onPress={() => selection.selectBooks([])} />
+              <TextButton isSmall label="Select" onPress={() => selection.selectIds([])} />
             </>
           )}
         </View>

@@ -4,12 +4,12 @@ import { formatCount, formatNumber } from '../../../domain/text';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { useDisclosure, type Disclosure } from '../../../hooks/useDisclosure';
 import { useRecordActions } from '../../../hooks/useRecordActions';
+import type { Selection } from '../../../hooks/useSelection';
 import { useToast } from '../../../hooks/useToast';
 import { moveBooks, type BookDestination } from '../../../store/records/bookActions';
 import { selectRecord } from '../../../store/selectors/records';
 import type { Book } from '../../../types/records';
 import { useBookDeletion } from './useBookDeletion';
-import type { BookSelection } from './useBookSelection';
 
 /** Each book is an outbox entry, and a long outbox slows every later edit until it is sent. */
 const MAX_BULK_BOOK_COUNT = 2000;
@@ -21,7 +21,7 @@ interface BulkActions {
   tagSelected(): void;
 }
 
-export function useBulkActions({ selectedIds, endSelection }: BookSelection): BulkActions {
+export function useBulkActions({ selectedIds, endSelection }: Selection): BulkActions {
   const navigation = useNavigation();
   const store = useAppStore();
   const { updateRecords } = useRecordActions();
