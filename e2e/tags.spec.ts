@@ -4,17 +4,17 @@ import type { TestUser } from '../dev/api/accounts';
 import { scanCode } from './support/camera';
 import { goOffline, goOnline } from './support/device';
 import { expect, test } from './support/fixtures';
-import { openMenuItem, pressButton } from './support/navigation';
+import { chooseOption, openMenuItem, pressButton } from './support/navigation';
 import { decodePdfCodes, type PdfCode, readPdfText } from './support/pdf';
 import { capturePrintedPdf } from './support/systemDialogs';
-import { chooseOption, createClassWithBook, startBookLabel, STUDENT_NAMES } from './support/tags';
+import { createClassWithBook, startBookLabel, STUDENT_NAMES } from './support/tags';
 
 const ISBN = '9780064400558';
 const STUDENT_NAME = 'Leo Marchetti';
 
 /** From the editor, prints one tag for `STUDENT_NAME` and returns the PDF. */
 async function printStudentTag(page: Page): Promise<Buffer> {
-  await chooseOption(page, /^Student:/, STUDENT_NAME);
+  await chooseOption(page, 'Student', STUDENT_NAME);
   await pressButton(page, 'Print tag');
   await pressButton(page, 'Print');
   return (await capturePrintedPdf(page)).content;
@@ -108,7 +108,7 @@ test('from Home, 28 named labels reach the print dialog in 8 taps or fewer', asy
 
   await pressButton(page, 'New Tag');
   await pressButton(page, /^Book label,/);
-  await chooseOption(page, /^Book:/, /Charlotte's Web/);
+  await chooseOption(page, 'Book', "Charlotte's Web");
   await sendClassSetToPrinter(page);
 
   await expect(page.getByRole('dialog', { name: 'System print dialog' })).toBeVisible();
@@ -126,7 +126,7 @@ test('cancelling the print of 28 drafts keeps them drafts', async ({ teacher, op
   await capturePrintedPdf(page, 'cancelled');
 
   await pressButton(page, 'Back');
-  await chooseOption(page, /^Status:/, 'Draft');
+  await chooseOption(page, 'Status', 'Draft');
   await expect(page.getByText('28 tags · Newest first')).toBeVisible();
   await expect.poll(() => listTagStates(teacher)).toEqual(Array(28).fill('draft'));
   expect(await listPrintedLabelCounts(teacher)).toEqual([]);

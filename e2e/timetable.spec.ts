@@ -1,10 +1,10 @@
 import type { Page } from '@playwright/test';
 import { goOffline, goOnline } from './support/device';
 import { expect, test } from './support/fixtures';
-import { openMenuItem, pressButton } from './support/navigation';
+import { chooseOption, openMenuItem, pressButton } from './support/navigation';
 import { readPdfText } from './support/pdf';
 import { captureSharedFile, pickDateOrTime } from './support/systemDialogs';
-import { chooseOption, createSmallTimetable, getButton } from './support/timetable';
+import { createSmallTimetable, getButton } from './support/timetable';
 
 async function addLesson(page: Page, className: string, time: string): Promise<void> {
   await page.getByRole('radio', { name: className, exact: true }).click();

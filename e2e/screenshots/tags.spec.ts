@@ -3,10 +3,10 @@ import { TEST_LOGINS } from '../../dev/seed/testLogins';
 import { PDF_ENDPOINT_PATH } from '../../dev/preview/protocol';
 import { LONG_NAME } from '../../test/labelBuilders';
 import { expect, test } from '../support/fixtures';
-import { openMenuItem, pressButton } from '../support/navigation';
+import { chooseOption, openMenuItem, pressButton } from '../support/navigation';
 import { takeScreenshots } from '../support/screenshots';
 import { capturePrintedPdf } from '../support/systemDialogs';
-import { chooseOption, createClassWithBook, startBookLabel } from '../support/tags';
+import { createClassWithBook, startBookLabel } from '../support/tags';
 
 const NARROW_PHONE = { width: 320, height: 640 };
 
@@ -28,7 +28,7 @@ test('a class set from template to print', async ({ teacher, openDevice }) => {
   await pressButton(page, /^Book label,/);
   await pressButton(page, 'Save');
   await takeScreenshots(page, 'tags-editor-error');
-  await chooseOption(page, /^Book:/, /Charlotte's Web/);
+  await chooseOption(page, 'Book', "Charlotte's Web");
   await takeScreenshots(page, 'tags-editor');
   await captureSheet(page, /^Student:/, 'tags-editor-student');
   await captureSheet(page, 'Change template', 'tags-editor-template');

@@ -3,10 +3,10 @@ import { addDays, set, startOfISOWeek } from 'date-fns';
 import { TEST_LOGINS } from '../../dev/seed/testLogins';
 import { goOffline, signIn } from '../support/device';
 import { expect, test } from '../support/fixtures';
-import { openMenuItem, pressButton } from '../support/navigation';
+import { chooseOption, openMenuItem, pressButton } from '../support/navigation';
 import { createLargeTimetable } from '../support/largeTimetable';
 import { takeScreenshots } from '../support/screenshots';
-import { chooseOption, getButton } from '../support/timetable';
+import { getButton } from '../support/timetable';
 
 const TUESDAY_MORNING = set(addDays(startOfISOWeek(new Date()), 1), { hours: 9, minutes: 41 });
 

@@ -13,3 +13,11 @@ export async function openSetting(page: Page, name: RegExp): Promise<void> {
   await pressButton(page, 'Your settings');
   await pressButton(page, name);
 }
+
+/** Opens the picker of the field `label` and chooses the option whose name starts with `option`. */
+export async function chooseOption(page: Page, label: string, option: string): Promise<void> {
+  await pressButton(page, new RegExp(`^${label}: `));
+  const sheet = page.getByRole('dialog');
+  await sheet.getByRole('radio', { name: new RegExp(`^${option}`) }).click();
+  await sheet.waitFor({ state: 'hidden' });
+}

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { TestUser } from '../../dev/api/accounts';
 import type { Schemas } from '../../dev/api/ApiClient';
-import { openMenuItem, pressButton } from './navigation';
+import { chooseOption, openMenuItem, pressButton } from './navigation';
 
 const FIRST_NAMES = ['Amara', 'Ethan', 'Leo', 'Mei', 'Noah', 'Priya', 'Sofia'];
 const LAST_NAMES = ['Brooks', 'Marchetti', 'Okafor', 'Tanaka'];
@@ -34,20 +34,10 @@ export async function createClassWithBook(
 }
 
 /** Opens the select field whose name matches `fieldName` and chooses `optionName`. */
-export async function chooseOption(
-  page: Page,
-  fieldName: RegExp,
-  optionName: string | RegExp,
-): Promise<void> {
-  await pressButton(page, fieldName);
-  await page.getByRole('dialog').getByRole('radio', { name: optionName }).click();
-  await page.getByRole('dialog').waitFor({ state: 'hidden' });
-}
-
 /** From a top-level screen, opens the editor with the Book label and Charlotte's Web. */
 export async function startBookLabel(page: Page): Promise<void> {
   await openMenuItem(page, 'Tags');
   await pressButton(page, 'New tag');
   await pressButton(page, /^Book label,/);
-  await chooseOption(page, /^Book:/, /Charlotte's Web/);
+  await chooseOption(page, 'Book', "Charlotte's Web");
 }

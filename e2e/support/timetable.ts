@@ -6,14 +6,6 @@ export function getButton(page: Page, name: string | RegExp): Locator {
   return page.getByRole('button', { name, exact: true });
 }
 
-/** Opens the picker of the field `label` and chooses the option whose name starts with `option`. */
-export async function chooseOption(page: Page, label: string, option: string): Promise<void> {
-  await getButton(page, new RegExp(`^${label}: `)).click();
-  const sheet = page.getByRole('dialog');
-  await sheet.getByRole('radio', { name: new RegExp(`^${option}`) }).click();
-  await sheet.waitFor({ state: 'hidden' });
-}
-
 /** Creates 4B, 3A, Maths, Art and two periods on Monday, in which `teacher` has Maths with 4B first. */
 export async function createSmallTimetable(admin: TestUser, teacher: TestUser) {
   const { api } = admin;
