@@ -11,10 +11,14 @@ export interface PdfSharing {
   cancelSharing(): void;
 }
 
-/** `errorSource` identifies a failure in the crash report. */
+/**
+ * `errorSource` identifies a failure in the crash report. `onGenerated` is called before the share
+ * sheet opens. The renderer cannot be stopped, so cancelling or unmounting only ignores its result.
+ */
 export function usePdfSharing(
   errorSource: string,
   buildRequest: (fonts: PrintFonts) => PdfFileRequest,
+  onGenerated?: () => void,
 ): PdfSharing {
   const { files, shareSheet, crashReporter } = usePlatform();
   const { createPdf } = usePdfFiles();
@@ -36,12 +40,15 @@ export function usePdfSharing(
       const file = await createPdf(buildRequest(await loadPrintFonts(files)));
       if (!controller.signal.aborted) {
         setIsGenerating(false);
+        onGenerated?.();
         await shareSheet.shareFile(file);
       }
     } catch (error) {
       crashReporter.recordError(error, errorSource);
-      setIsGenerating(false);
-      toast.showError("The PDF couldn't be made.", { label: 'Retry', onPress: sharePdf });
+      if (!controller.signal.aborted) {
+        setIsGenerating(false);
+        toast.showError("The PDF couldn't be made.", { label: 'Retry', onPress: sharePdf });
+      }
     }
   };
   return { isGenerating, sharePdf, cancelSharing };

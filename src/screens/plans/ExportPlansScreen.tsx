@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { Button } from '../../components/common/Button';
-import { Notice } from '../../components/common/Notice';
 import { Footer } from '../../components/layout/Footer';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollContent } from '../../components/layout/ScrollContent';
@@ -14,18 +13,17 @@ import { usePlanPdfSharing } from './hooks/usePlanPdfSharing';
 export function ExportPlansScreen(): ReactElement {
   const selection = usePlanExportSelection();
   const { views, range, paperSize } = selection;
-  const { status, sharePdf, cancelSharing } = usePlanPdfSharing();
-  const isWorking = status === 'working';
+  const { isGenerating, sharePdf, cancelSharing } = usePlanPdfSharing({ views, range, paperSize });
 
   const footer = (
     <Footer>
-      {isWorking && <Button variant="secondary" label="Cancel" onPress={cancelSharing} />}
+      {isGenerating && <Button variant="secondary" label="Cancel" onPress={cancelSharing} />}
       <Button
         icon="share-outline"
-        label={isWorking ? 'Making the PDF' : `Export ${formatCount(views.length, 'plan')}`}
-        isLoading={isWorking}
+        label={isGenerating ? 'Making the PDF' : `Export ${formatCount(views.length, 'plan')}`}
+        isLoading={isGenerating}
         isDisabled={views.length === 0 || views.length > MAX_EXPORT_PLAN_COUNT}
-        onPress={() => void sharePdf({ views, range, paperSize })}
+        onPress={sharePdf}
       />
     </Footer>
   );
@@ -33,12 +31,6 @@ export function ExportPlansScreen(): ReactElement {
   return (
     <Screen title="Export Plans" footer={footer}>
       <ScrollContent>
-        {status === 'failed' && (
-          <Notice
-            tone="danger"
-            message="The PDF couldn't be made. Check that your phone has free space, then try again."
-          />
-        )}
         <ExportFields selection={selection} />
         <ExportSummary range={range} views={views} />
       </ScrollContent>

@@ -56,8 +56,7 @@ export function usePlanExportSelection(): PlanExportSelection {
   return {
     options,
     ownerFilter,
-    paperSize:
-      storedPaperSize ?? getDefaultPaperSize(Intl.DateTimeFormat().resolvedOptions().locale),
+    paperSize: storedPaperSize ?? getDefaultPaperSize(),
     range,
     views,
     changeOptions: changes => setOptions(current => ({ ...current, ...changes })),
