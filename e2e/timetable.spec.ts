@@ -1,8 +1,9 @@
 import type { Page } from '@playwright/test';
+import { PAPER_SIZES } from '../src/constants/labelSheets';
 import { goOffline, goOnline } from './support/device';
 import { expect, test } from './support/fixtures';
 import { chooseOption, openMenuItem, pressButton } from './support/navigation';
-import { readPdfText } from './support/pdf';
+import { readPdfPages } from './support/pdf';
 import { captureSharedFile, pickDateOrTime } from './support/systemDialogs';
 import { createSmallTimetable, getButton } from './support/timetable';
 
@@ -115,12 +116,18 @@ test('an offline entry that the server refuses names the clash on the sync scree
   ).toBeVisible();
 });
 
-test("a teacher's week is shared as a PDF", async ({ admin, teacher, openDevice }) => {
+test("a teacher's week is shared as a PDF on the region's paper", async ({
+  admin,
+  teacher,
+  openDevice,
+}) => {
   await createSmallTimetable(admin, teacher);
-  const page = await openDevice(teacher);
+  const page = await openDevice(teacher, { locale: 'en-US' });
   await openMenuItem(page, 'Timetable');
 
   const pdf = await captureSharedFile(page, () => pressButton(page, 'Share as PDF'));
 
-  expect(await readPdfText(pdf.content)).toMatch(/Maya Hart.*Monday.*08:00–08:45.*Maths.*4B/s);
+  const [{ text, widthMm }] = await readPdfPages(pdf.content);
+  expect(text).toMatch(/Maya Hart.*Monday.*08:00–08:45.*Maths.*4B/s);
+  expect(widthMm).toBeCloseTo(PAPER_SIZES.Letter.heightMm, 0);
 });

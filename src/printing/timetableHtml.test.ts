@@ -22,6 +22,7 @@ function buildHtml(changes: Partial<TimetableDocument>): string {
       { id: 'class-3a', name: '3A' },
       { id: 'class-4b', name: '4B' },
     ],
+    page: { widthMm: 297, heightMm: 210 },
     ...changes,
   };
   return buildTimetableHtml(timetable, { fontFaceCss: '' });

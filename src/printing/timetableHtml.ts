@@ -12,8 +12,7 @@ import { escapeHtml } from './escapeHtml';
 import { buildHtmlDocument } from './htmlDocument';
 import type { PrintFonts } from './printFonts';
 
-/** A4, landscape. */
-export const TIMETABLE_PAGE = { widthMm: 297, heightMm: 210, marginMm: 10 };
+const PAGE_MARGIN_MM = 10;
 
 export interface TimetableDocument {
   /** The name of the teacher, the class or the full view. */
@@ -25,6 +24,8 @@ export interface TimetableDocument {
   slots: readonly TimeSlot[];
   lessons: readonly Lesson[];
   classes: readonly Pick<ClassGroup, 'id' | 'name'>[];
+  /** In landscape. */
+  page: { widthMm: number; heightMm: number };
 }
 
 const { colors } = lightTheme;
@@ -148,7 +149,7 @@ export function buildTimetableHtml(timetable: TimetableDocument, fonts: PrintFon
   return buildHtmlDocument({
     title: `${timetable.title} timetable`,
     fonts,
-    page: TIMETABLE_PAGE,
+    page: { ...timetable.page, marginMm: PAGE_MARGIN_MM },
     css: CSS,
     bodyHtml: tables.join('\n'),
   });

@@ -25,8 +25,10 @@ export function describePrinterOffset({ xMm, yMm }: PrinterOffset): string {
   return `Across ${formatSignedNumber(xMm)} mm, down ${formatSignedNumber(yMm)} mm`;
 }
 
-/** `locale` is a language tag such as `en-US`. */
-export function getDefaultPaperSize(locale: string): PaperSize {
+/** `locale` is a language tag such as `en-US`, and defaults to the device's. */
+export function getDefaultPaperSize(
+  locale: string = Intl.DateTimeFormat().resolvedOptions().locale,
+): PaperSize {
   return LETTER_REGION_PATTERN.test(locale) ? 'Letter' : 'A4';
 }
 

@@ -12,7 +12,7 @@ export function useProgressReport(analytics: Analytics): PdfSharing {
   const { displayName: authorName } = useAppSelector(selectCurrentMember);
 
   return usePdfSharing('progressReport', fonts => {
-    const paper = PAPER_SIZES[getDefaultPaperSize(Intl.DateTimeFormat().resolvedOptions().locale)];
+    const paper = PAPER_SIZES[getDefaultPaperSize()];
     const date = toCalendarDate(new Date());
     return {
       kind: 'progress_report',

@@ -1,5 +1,6 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { buildPlan } from '../../../test/recordBuilders';
+import type { RenderedApp } from '../../../test/renderApp';
 import {
   buildMathsEntry,
   chooseOption,
@@ -13,6 +14,7 @@ import {
   renderTimetable,
   TUESDAY_FIRST,
 } from '../../../test/renderTimetable';
+import type { LocalFile } from '../../platform/FileStorage';
 
 const ownEntry = buildMathsEntry();
 const otherEntry = buildMathsEntry({ classId: CLASS_3A.id, teacherId: DANIEL.id });
@@ -32,6 +34,18 @@ describe("a teacher's timetable", () => {
       time,
       records: { entries, plans: [plan] },
     });
+  }
+
+  /** Returns the functions that settle the renderer's pending promise. */
+  async function shareAndCancelPdf({ pdf }: RenderedApp['platform']) {
+    const settlers = { resolve: (_file: LocalFile) => {}, reject: (_error: Error) => {} };
+    pdf.generatePdf.mockReturnValue(
+      new Promise((resolve, reject) => Object.assign(settlers, { resolve, reject })),
+    );
+    await pressButton('Share as PDF');
+    await waitFor(() => expect(pdf.generatePdf).toHaveBeenCalled());
+    await pressButton('Cancel');
+    return settlers;
   }
 
   it('offers only their own lessons, and no tools', async () => {
@@ -79,6 +93,24 @@ describe("a teacher's timetable", () => {
     await pressButton('Retry');
 
     await waitFor(() => expect(platform.shareSheet.shareFile).toHaveBeenCalledTimes(1));
+  });
+
+  it('does not share a PDF that was cancelled', async () => {
+    const { platform } = await renderOwnWeek();
+    const { resolve } = await shareAndCancelPdf(platform);
+
+    await act(async () => resolve(platform.files.createFile('a.pdf', 'application/pdf', '')));
+
+    expect(platform.shareSheet.shareFile).not.toHaveBeenCalled();
+  });
+
+  it('does not report the failure of a PDF that was cancelled', async () => {
+    const { platform } = await renderOwnWeek();
+    const { reject } = await shareAndCancelPdf(platform);
+
+    await act(async () => reject(new Error('No space left on device')));
+
+    expect(screen.queryByText("The PDF couldn't be made.")).not.toBeOnTheScreen();
   });
 
   it('says so when they have no lessons', async () => {

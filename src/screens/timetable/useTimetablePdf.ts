@@ -1,7 +1,9 @@
+import { PAPER_SIZES } from '../../constants/labelSheets';
 import { getWeekDay } from '../../domain/calendar';
+import { getDefaultPaperSize } from '../../domain/labels/sheets';
 import { useAppStore } from '../../hooks/useAppStore';
 import { usePdfSharing, type PdfSharing } from '../../hooks/usePdfSharing';
-import { buildTimetableHtml, TIMETABLE_PAGE } from '../../printing/timetableHtml';
+import { buildTimetableHtml } from '../../printing/timetableHtml';
 import { selectClasses } from '../../store/selectors/school';
 import { selectSchool } from '../../store/selectors/session';
 import { selectLessons } from '../../store/selectors/timetable';
@@ -19,6 +21,8 @@ export function useTimetablePdf({
 
   return usePdfSharing('timetablePdf', fonts => {
     const state = store.getState();
+    const paper = PAPER_SIZES[getDefaultPaperSize()];
+    const page = { widthMm: paper.heightMm, heightMm: paper.widthMm };
     const timetable = {
       title: scopeName,
       schoolName: selectSchool(state).name,
@@ -27,13 +31,14 @@ export function useTimetablePdf({
       slots,
       lessons: selectLessons(state),
       classes: selectClasses(state),
+      page,
     };
     return {
       kind: 'timetable',
       html: buildTimetableHtml(timetable, fonts),
       fileName: `Timetable ${scopeName}.pdf`,
-      pageWidthMm: TIMETABLE_PAGE.widthMm,
-      pageHeightMm: TIMETABLE_PAGE.heightMm,
+      pageWidthMm: page.widthMm,
+      pageHeightMm: page.heightMm,
     };
   });
 }

@@ -9,7 +9,7 @@ import { getDefaultPaperSize } from '../../../domain/labels/sheets';
 import { useLocalValue } from '../../../hooks/useLocalValue';
 
 const REGIONAL_PREFERENCES: SheetPreferences = {
-  paperSize: getDefaultPaperSize(Intl.DateTimeFormat().resolvedOptions().locale),
+  paperSize: getDefaultPaperSize(),
   sheetIdsByTemplateId: {},
 };
 
