@@ -88,6 +88,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     gap: spacing.xl,
     padding: spacing.xl,
     borderRadius: radii.banner,
+    borderWidth: 1,
+    borderColor: colors.border,
     backgroundColor: colors.surface,
   },
   scrollView: { flexGrow: 0 },
