@@ -26,6 +26,7 @@ function buildCompletion(
   const choice = {
     index: 0,
     message: { role: 'assistant', content: null, refusal: null, ...message },
+    logprobs: null,
     finish_reason: finishReason,
   };
   const body = {

@@ -10,6 +10,7 @@ from tests.support.model_server import (
     Reply,
     build_completion,
     build_error_reply,
+    build_minimal_completion,
     build_plan_completion,
 )
 from tests.support.records import create_plan
@@ -77,11 +78,25 @@ def test_truncated_reply_has_a_notice(author, model):
     assert (plan["notice"], plan["objectives"]) == ("truncated", "<p>Halves and qua</p>")
 
 
-@pytest.mark.parametrize("status", [429, 503])
-def test_overloaded_model_is_retried(author, model, status):
-    model.replies.append(build_error_reply(status))
+def test_reply_without_optional_properties_is_accepted(author, model):
+    model.replies.append(build_minimal_completion())
+
+    assert generate_plan(author).json()["title"] == "Equivalent fractions"
+
+
+@pytest.mark.parametrize(("status", "retry_after_seconds"), [(429, 1), (503, None)])
+def test_overloaded_model_is_retried(author, model, status, retry_after_seconds):
+    model.replies.append(build_error_reply(status, retry_after_seconds=retry_after_seconds))
 
     assert generate_plan(author).status_code == 200
+
+
+def test_long_retry_after_fails_without_a_retry(author, model):
+    model.replies.append(build_error_reply(429, retry_after_seconds=3600))
+
+    response = generate_plan(author)
+
+    assert (response.json()["code"], len(model.requests)) == ("model_failed", 1)
 
 
 @pytest.mark.parametrize(
@@ -90,7 +105,11 @@ def test_overloaded_model_is_retried(author, model, status):
         ([build_completion(None, refusal="I'm sorry, I cannot assist.")], "model_refused"),
         ([build_completion(None, finish_reason="content_filter")], "model_refused"),
         ([build_completion("")], "model_failed"),
+        # Reasoning tokens count toward max_completion_tokens, and can use all of them.
+        ([build_completion(None, finish_reason="length")], "model_failed"),
         ([build_error_reply(401)], "model_failed"),
+        ([build_error_reply(403)], "model_failed"),
+        ([build_error_reply(500)], "model_failed"),
         ([build_error_reply(503)] * 3, "model_failed"),
         ([Reply({"choices": []})], "model_failed"),
     ],

@@ -1,4 +1,8 @@
-"""A chat completions server, with replies in the shapes of the protocol's API reference."""
+"""A chat completions server.
+
+Its replies follow `POST /chat/completions` in the protocol's OpenAPI description, version 2.3.0:
+https://github.com/openai/openai-openapi/blob/8485dc76e807cb2a35b6aa1dee6843ae8f73286e/openapi.yaml
+"""
 
 import json
 from collections import deque
@@ -17,6 +21,10 @@ MODEL_PLAN = {
     "assessment": ["Exit ticket"],
     "bookNumbers": [],
 }
+ERROR_TYPE_AND_CODE_BY_STATUS = {
+    429: ("rate_limit_error", "slow_down"),
+    503: ("service_unavailable_error", "server_is_overloaded"),
+}
 
 
 @dataclass
@@ -24,6 +32,7 @@ class Reply:
     body: dict
     status: int = 200
     headers: dict = field(default_factory=dict)
+    content_type: str = "application/json"
 
 
 def build_completion(content, *, finish_reason="stop", refusal=None):
@@ -38,17 +47,29 @@ def build_completion(content, *, finish_reason="stop", refusal=None):
                 {"index": 0, "message": message, "logprobs": None, "finish_reason": finish_reason}
             ],
             "usage": {"prompt_tokens": 19, "completion_tokens": 10, "total_tokens": 29},
+            "service_tier": "default",
         }
     )
+
+
+def build_minimal_completion():
+    """Has only the properties that the protocol requires."""
+    message = {"role": "assistant", "content": json.dumps(MODEL_PLAN)}
+    choice = {"index": 0, "message": message, "logprobs": None, "finish_reason": "stop"}
+    metadata = {"id": "chatcmpl-123", "object": "chat.completion", "created": 1, "model": "test"}
+    return Reply({**metadata, "choices": [choice]})
 
 
 def build_plan_completion(**changes):
     return build_completion(json.dumps({**MODEL_PLAN, **changes}))
 
 
-def build_error_reply(status):
-    error = {"message": "Request failed", "type": "server_error", "param": None, "code": None}
-    return Reply({"error": error}, status, {"Retry-After": "0"})
+def build_error_reply(status, *, retry_after_seconds=None):
+    error_type, code = ERROR_TYPE_AND_CODE_BY_STATUS.get(status, ("request_error", None))
+    error = {"message": "Request failed", "type": error_type, "param": None, "code": code}
+    headers = {"Retry-After": str(retry_after_seconds)} if retry_after_seconds else {}
+    content_type = "text/plain" if status == 403 else "application/json"
+    return Reply({"error": error}, status, headers, content_type)
 
 
 class CompletionHandler(BaseHTTPRequestHandler):
@@ -62,6 +83,7 @@ class CompletionHandler(BaseHTTPRequestHandler):
         # A client that timed out has closed the connection.
         with suppress(ConnectionError):
             self.send_response(reply.status)
+            self.send_header("Content-Type", reply.content_type)
             for name, value in reply.headers.items():
                 self.send_header(name, value)
             self.end_headers()

@@ -16,6 +16,8 @@ MAX_COMPLETION_TOKENS = 4000
 MAX_RETRY_COUNT = 2
 RETRIED_STATUS_CODES = {429, 503}
 DEFAULT_RETRY_DELAY_SECONDS = 1
+# Retry-After is a minimum. A longer one would use up the deadline and be reported as a timeout.
+MAX_RETRY_DELAY_SECONDS = 20
 CONNECT_TIMEOUT_SECONDS = 5
 
 logger = logging.getLogger(__name__)
@@ -55,9 +57,11 @@ async def post_with_retries(settings: Settings, body: dict[str, Any]) -> httpx.R
     ) as client:
         response = await client.post("chat/completions", json=body)
         for _ in range(MAX_RETRY_COUNT):
-            if response.status_code not in RETRIED_STATUS_CODES:
+            delay_seconds = get_retry_delay_seconds(response)
+            is_retryable = response.status_code in RETRIED_STATUS_CODES
+            if not is_retryable or delay_seconds > MAX_RETRY_DELAY_SECONDS:
                 break
-            await asyncio.sleep(get_retry_delay_seconds(response))
+            await asyncio.sleep(delay_seconds)
             response = await client.post("chat/completions", json=body)
     return response.raise_for_status()
 
