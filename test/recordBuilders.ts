@@ -124,6 +124,7 @@ export function buildPlan(
     assessment: '',
     bookIds: [],
     aiGenerated: false,
+    aiNotice: null,
     state: 'draft',
     ...overrides,
   };

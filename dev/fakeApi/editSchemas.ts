@@ -78,6 +78,7 @@ export const EDIT_SCHEMAS = {
     assessment: text,
     bookIds: z.array(id).default([]),
     aiGenerated: z.boolean().default(false),
+    aiNotice: z.enum(['unparseable', 'truncated']).nullable().default(null),
     state: z.enum(['draft', 'ready', 'taught']).default('draft'),
   }),
   slots: z.object({

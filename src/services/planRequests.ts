@@ -5,20 +5,20 @@ import type { ApiClient } from './apiClient';
 const GENERATION_TIMEOUT_MS = 310_000;
 
 export type PlanQuota = ApiSchemas['PlanQuota'];
-export type GeneratedPlan = ApiSchemas['GeneratedPlan'];
 export type GenerationRequest = ApiSchemas['GenerationRequest'];
 
 export async function fetchPlanQuota(api: ApiClient): Promise<PlanQuota> {
   return (await api.http.get<PlanQuota>('/plans/quota')).data;
 }
 
+/** Resolves once the draft is saved. The next sync brings it into the store. */
 export async function requestPlanGeneration(
   api: ApiClient,
   body: GenerationRequest,
   signal: AbortSignal,
-): Promise<GeneratedPlan> {
+): Promise<void> {
   const options = { signal, timeout: GENERATION_TIMEOUT_MS };
-  return (await api.http.post<GeneratedPlan>('/plans/generate', body, options)).data;
+  await api.http.post('/plans/generate', body, options);
 }
 
 export async function requestGenerationCancellation(api: ApiClient, planId: string): Promise<void> {

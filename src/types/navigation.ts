@@ -1,7 +1,7 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { LessonValues } from '../domain/plans/planForm';
 import type { SectionField } from '../domain/plans/planView';
-import type { ApiSchemas, Tag } from './records';
+import type { Tag } from './records';
 
 /** The plan with `planId`, or else a new one, which starts with `lesson` if given. */
 export interface PlanTarget {
@@ -51,7 +51,7 @@ export type RootStackParamList = {
   RecentFiles: undefined;
 
   Plans: undefined;
-  PlanEditor: (PlanTarget & Pick<ApiSchemas['GeneratedPlan'], 'notice'>) | undefined;
+  PlanEditor: PlanTarget | undefined;
   PlanSection: { target: PlanTarget; field: SectionField };
   AiPlan: { lesson: LessonValues; topic: string } | undefined;
   ExportPlans: undefined;

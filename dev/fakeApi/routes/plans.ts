@@ -31,7 +31,7 @@ function getQuota({ school, member }: MemberContext): Schemas['PlanQuota'] {
 }
 
 /** Like the scripted model service, it answers `#unparseable` in the notes with a notice. */
-function generatePlan(request: RouteRequest): Schemas['GeneratedPlan'] {
+function generatePlan(request: RouteRequest): Schemas['PlanRecord'] {
   const context = request.authenticateMember();
   const { id, topic, notes, ...fields } = generationSchema.parse(request.body);
   if (!context.school.findRecord('plans', id)) {
@@ -40,14 +40,14 @@ function generatePlan(request: RouteRequest): Schemas['GeneratedPlan'] {
       throw new HttpError(429, 'quota_exceeded', { resetAt });
     }
     const draft = { title: topic || 'Lesson', objectives: '<p>Sample</p>', aiGenerated: true };
-    saveRecord(context, 'plans', id, { ...fields, ...draft });
+    const aiNotice = notes.includes('#unparseable') ? 'unparseable' : null;
+    saveRecord(context, 'plans', id, { ...fields, ...draft, aiNotice });
     saveRecord(context, 'events', randomUUID(), {
       type: 'ai_generate',
       at: new Date().toISOString(),
     });
   }
-  const notice = notes.includes('#unparseable') ? 'unparseable' : null;
-  return { ...getVisibleRecord(context, 'plans', id), notice };
+  return getVisibleRecord(context, 'plans', id);
 }
 
 export const PLAN_ROUTES: Route[] = [

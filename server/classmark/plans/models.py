@@ -26,6 +26,7 @@ class LessonPlan(SyncedRecord):
     assessment: Mapped[str]
     book_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid))
     ai_generated: Mapped[bool]
+    ai_notice: Mapped[str | None]
     state: Mapped[str]
 
 
@@ -45,6 +46,5 @@ class PlanGeneration(Base):
     request: Mapped[dict[str, Any] | None] = mapped_column(JSONB(none_as_null=True))
     status: Mapped[str]
     error_code: Mapped[str | None]
-    notice: Mapped[str | None]
     created_at: Mapped[datetime.datetime]
     deadline_at: Mapped[datetime.datetime]

@@ -5,7 +5,7 @@ from fastapi import APIRouter, Query
 
 from classmark.accounts.access import CurrentMember
 from classmark.plans.generation import quota, service
-from classmark.plans.generation.schemas import GeneratedPlan, GenerationRequest, PlanQuota
+from classmark.plans.generation.schemas import GenerationRequest, PlanQuota
 from classmark.plans.resource import PLANS
 from classmark.plans.schemas import PlanEdit, PlanRecord, SavedPlan
 from classmark.sync import records
@@ -27,7 +27,7 @@ async def get_plan_quota(context: CurrentMember) -> PlanQuota:
 
 
 @router.post("/plans/generate")
-async def generate_plan(context: CurrentMember, request: GenerationRequest) -> GeneratedPlan:
+async def generate_plan(context: CurrentMember, request: GenerationRequest) -> PlanRecord:
     """Waits for the model. Repeating an `id` returns the first request's outcome."""
     return await service.generate_plan(context, request)
 

@@ -9,6 +9,7 @@ from classmark.plans.rich_text import sanitize_rich_text
 from classmark.sync.schemas import MergeResult, RecordEdit, StoredRecord
 
 PlanState = Literal["draft", "ready", "taught"]
+AiNotice = Literal["unparseable", "truncated"]
 DurationMinutes = Annotated[int, Field(ge=5, le=240)]
 RichText = Annotated[Text, StringConstraints(max_length=50_000), AfterValidator(sanitize_rich_text)]
 
@@ -32,6 +33,7 @@ class PlanEdit(RecordEdit):
     assessment: RichText = ""
     book_ids: BookIds = Field(default=[])
     ai_generated: bool = False
+    ai_notice: AiNotice | None = None
     state: PlanState = "draft"
 
 
@@ -48,6 +50,9 @@ class PlanRecord(StoredRecord):
     assessment: str
     book_ids: list[UUID]
     ai_generated: bool
+    ai_notice: AiNotice | None = Field(
+        description="Why `objectives` holds the model's output as plain text."
+    )
     state: PlanState
 
 

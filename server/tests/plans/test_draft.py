@@ -24,7 +24,7 @@ def parse_plan(**changes):
 
 
 def test_activities_become_timed_sections():
-    assert parse_plan().edit.activities == (
+    assert parse_plan().activities == (
         "<h3>Warm-up (10 min)</h3><p>Fold paper strips.</p>"
         "<h3>Practice (35 min)</h3><p>Match fraction cards.</p>"
     )
@@ -40,32 +40,32 @@ def test_minutes_are_scaled_to_the_duration(minutes, duration_min, expected):
 
 @pytest.mark.parametrize("template", ["```json\n%s\n```", "<think>Use {braces}</think>%s"])
 def test_plan_is_found_inside_other_text(template):
-    assert parse_text(template % json.dumps(MODEL_PLAN)).notice is None
+    assert parse_text(template % json.dumps(MODEL_PLAN)).ai_notice is None
 
 
 @pytest.mark.parametrize("text", ["Start.\n\nFinish.", '{"steps": ["Start.", "Finish."]}'])
 def test_unparseable_output_becomes_plain_text_in_objectives(text):
     draft = parse_text(text)
 
-    assert (draft.notice, draft.edit.objectives) == ("unparseable", "<p>Start.</p><p>Finish.</p>")
+    assert (draft.ai_notice, draft.objectives) == ("unparseable", "<p>Start.</p><p>Finish.</p>")
 
 
 def test_markup_is_removed_from_a_plan():
-    edit = parse_plan(title=UNSAFE_TEXT, objectives=[UNSAFE_TEXT]).edit
+    draft = parse_plan(title=UNSAFE_TEXT, objectives=[UNSAFE_TEXT])
 
-    assert (edit.title, edit.objectives) == ("Aim", "<ul><li><p>Aim</p></li></ul>")
+    assert (draft.title, draft.objectives) == ("Aim", "<ul><li><p>Aim</p></li></ul>")
 
 
 def test_markup_is_removed_from_plain_text():
-    assert parse_text(UNSAFE_TEXT).edit.objectives == "<p>Aim</p>"
+    assert parse_text(UNSAFE_TEXT).objectives == "<p>Aim</p>"
 
 
 def test_inequalities_stay_text():
-    edit = parse_plan(title="a<b & c>d", assessment=["a<b & c>d"]).edit
+    draft = parse_plan(title="a<b & c>d", assessment=["a<b & c>d"])
 
-    assert edit.title == "a<b & c>d"
-    assert edit.assessment == "<ul><li><p>a&lt;b &amp; c&gt;d</p></li></ul>"
+    assert draft.title == "a<b & c>d"
+    assert draft.assessment == "<ul><li><p>a&lt;b &amp; c&gt;d</p></li></ul>"
 
 
 def test_oversized_output_is_shortened_to_fit_a_plan():
-    assert len(parse_text("&\x00" * 100_000).edit.objectives) < 50_000
+    assert len(parse_text("&\x00" * 100_000).objectives) < 50_000

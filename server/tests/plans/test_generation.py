@@ -70,12 +70,12 @@ def test_only_books_of_the_prompt_are_linked(author, model):
     assert generate_plan(author).json()["bookIds"] == [book["id"]]
 
 
-def test_truncated_reply_has_a_notice(author, model):
+def test_truncated_reply_is_stored_with_a_notice(author, model):
     model.replies.append(build_completion('{"title": "Halves and qua', finish_reason="length"))
 
-    plan = generate_plan(author).json()
+    plan = author.read("plans", generate_plan(author).json())
 
-    assert (plan["notice"], plan["objectives"]) == ("truncated", "<p>Halves and qua</p>")
+    assert (plan["aiNotice"], plan["objectives"]) == ("truncated", "<p>Halves and qua</p>")
 
 
 def test_reply_without_optional_properties_is_accepted(author, model):

@@ -48,6 +48,21 @@ describe('Plan Editor', () => {
     ).toHaveLength(3);
   });
 
+  it('explains a cut-off draft that arrived by sync', async () => {
+    await renderEditor({ aiNotice: 'truncated' });
+
+    expect(screen.getByText(/was cut off/)).toBeOnTheScreen();
+  });
+
+  it('clears the notice of a cut-off draft on saving', async () => {
+    const app = await renderEditor({ aiNotice: 'truncated' });
+
+    await pressButton('Save draft');
+    await app.synchronize();
+
+    expect(app.school.findRecord('plans', app.plan.id)?.aiNotice).toBeNull();
+  });
+
   it('links a book from the library', async () => {
     const { school, plan } = await renderEditor();
     await pressButton('Link library books');

@@ -8,7 +8,7 @@ import { EditablePlan } from './components/EditablePlan';
 import { ReadOnlyPlan } from './components/ReadOnlyPlan';
 
 export function PlanEditorScreen({ route }: ScreenProps<'PlanEditor'>): ReactElement {
-  const { notice, ...target } = route.params ?? {};
+  const target = route.params ?? {};
   const member = useAppSelector(selectCurrentMember);
   const plan = useRecord('plans', target.planId);
   const readOnlyView = useAppSelector(state =>
@@ -19,6 +19,6 @@ export function PlanEditorScreen({ route }: ScreenProps<'PlanEditor'>): ReactEle
   return readOnlyView ? (
     <ReadOnlyPlan view={readOnlyView} />
   ) : (
-    <EditablePlan target={target} notice={notice} />
+    <EditablePlan target={target} />
   );
 }

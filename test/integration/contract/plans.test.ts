@@ -5,7 +5,7 @@ import { describeContract } from './describeContract';
 import { createClass, createSubject } from './records';
 
 async function generatePlan(user: TestUser, notes = '') {
-  return user.api.request<Schemas['GeneratedPlan']>('POST', '/plans/generate', {
+  return user.api.request<Schemas['PlanRecord']>('POST', '/plans/generate', {
     id: randomUUID(),
     classId: (await createClass(user)).id,
     subjectId: (await createSubject(user)).id,
@@ -31,6 +31,6 @@ describeContract('plan generation', context => {
   });
 
   it('marks unparseable output with a notice', async () => {
-    expect((await generatePlan(context.admin, '#unparseable')).notice).toBe('unparseable');
+    expect((await generatePlan(context.admin, '#unparseable')).aiNotice).toBe('unparseable');
   });
 });

@@ -3,7 +3,6 @@
 import html
 import re
 from collections.abc import Iterator
-from dataclasses import dataclass
 from itertools import accumulate, pairwise
 
 from pydantic import Field, JsonValue, ValidationError
@@ -13,7 +12,7 @@ from classmark.core.schemas import ApiModel
 from classmark.plans.generation.errors import Failure, GenerationError
 from classmark.plans.generation.lesson_context import LessonContext
 from classmark.plans.generation.model_client import Completion
-from classmark.plans.generation.schemas import GenerationRequest, Notice
+from classmark.plans.generation.schemas import GenerationRequest
 from classmark.plans.rich_text import convert_text_to_html
 from classmark.plans.schemas import PlanEdit
 
@@ -35,12 +34,6 @@ class ModelPlan(ApiModel):
     activities: list[Activity] = Field(min_length=1)
     assessment: list[str]
     book_numbers: list[int] = Field(default=[])
-
-
-@dataclass(frozen=True)
-class Draft:
-    edit: PlanEdit
-    notice: Notice | None
 
 
 def scale_minutes(minutes: list[int], duration_min: int) -> list[int]:
@@ -117,14 +110,17 @@ def parse_structured_plan(text: str, request: GenerationRequest, lesson: LessonC
     )
 
 
-def parse_draft(completion: Completion, request: GenerationRequest, lesson: LessonContext) -> Draft:
+def parse_draft(
+    completion: Completion, request: GenerationRequest, lesson: LessonContext
+) -> PlanEdit:
     text = REASONING_PATTERN.sub("", completion.text).strip()
     try:
-        return Draft(parse_structured_plan(text, request, lesson), notice=None)
+        return parse_structured_plan(text, request, lesson)
     except ValidationError as error:
         objectives = build_plain_text_html(text)
         if not objectives:
             raise GenerationError(Failure.MODEL_FAILED) from error
-        values = {**build_base_values(request, lesson), "objectives": objectives}
-        notice: Notice = "truncated" if completion.is_truncated else "unparseable"
-        return Draft(PlanEdit.model_validate(values), notice)
+        notice = "truncated" if completion.is_truncated else "unparseable"
+        return PlanEdit.model_validate(
+            {**build_base_values(request, lesson), "objectives": objectives, "ai_notice": notice}
+        )

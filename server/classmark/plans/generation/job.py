@@ -10,7 +10,7 @@ from sqlalchemy import func, update
 from classmark.accounts.access import Membership
 from classmark.core.errors import ConflictError, ForbiddenError, InvalidInputError, NotFoundError
 from classmark.core.services import Services
-from classmark.plans.generation.draft import Draft, parse_draft
+from classmark.plans.generation.draft import parse_draft
 from classmark.plans.generation.errors import Failure, GenerationError
 from classmark.plans.generation.lesson_context import load_lesson_context
 from classmark.plans.generation.model_client import request_completion
@@ -19,6 +19,7 @@ from classmark.plans.generation.schemas import GenerationRequest
 from classmark.plans.generation.status import QUEUED, RUNNING, SUCCEEDED, fail_generations
 from classmark.plans.models import PlanGeneration
 from classmark.plans.resource import PLANS
+from classmark.plans.schemas import PlanEdit
 from classmark.schools.models import Member
 from classmark.sync.records import write_record
 from classmark.sync.transaction import open_write_transaction
@@ -45,7 +46,7 @@ async def claim_generation(services: Services, generation_id: UUID) -> PlanGener
 
 async def request_draft(
     services: Services, generation: PlanGeneration, request: GenerationRequest
-) -> Draft:
+) -> PlanEdit:
     lesson = await load_lesson_context(services, request)
     timeout_seconds = (generation.deadline_at - datetime.now(UTC)).total_seconds()
     try:
@@ -58,12 +59,12 @@ async def request_draft(
     return parse_draft(completion, request, lesson)
 
 
-async def save_draft(services: Services, generation: PlanGeneration, draft: Draft) -> None:
+async def save_draft(services: Services, generation: PlanGeneration, draft: PlanEdit) -> None:
     """Saves nothing if the generation was cancelled or expired while the model was working."""
     completion = (
         update(PlanGeneration)
         .where(PlanGeneration.id == generation.id, PlanGeneration.status == RUNNING)
-        .values(status=SUCCEEDED, notice=draft.notice, request=None)
+        .values(status=SUCCEEDED, request=None)
         .returning(PlanGeneration.id)
     )
     async with open_write_transaction(services, generation.school_id) as transaction:
@@ -73,7 +74,7 @@ async def save_draft(services: Services, generation: PlanGeneration, draft: Draf
         if not members:
             raise GenerationError(Failure.REFERENCE_DELETED)
         member = Membership(generation.user_id, generation.school_id, members[0]["role"])
-        await write_record(transaction, member, PLANS, generation.id, draft.edit)
+        await write_record(transaction, member, PLANS, generation.id, draft)
         event = EventEdit(type="ai_generate", at=transaction.now)
         await write_record(transaction, member, EVENTS, uuid4(), event)
 

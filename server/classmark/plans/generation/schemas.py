@@ -1,13 +1,11 @@
 from datetime import datetime
-from typing import Annotated, Literal
+from typing import Annotated
 from uuid import UUID
 
 from pydantic import Field, StringConstraints
 
 from classmark.core.schemas import ApiModel, CalendarDate, Text
-from classmark.plans.schemas import DurationMinutes, PlanRecord
-
-Notice = Literal["unparseable", "truncated"]
+from classmark.plans.schemas import DurationMinutes
 
 
 class GenerationRequest(ApiModel):
@@ -21,12 +19,6 @@ class GenerationRequest(ApiModel):
         default="", description="If empty, the model chooses a topic."
     )
     notes: Annotated[Text, StringConstraints(max_length=2000)] = ""
-
-
-class GeneratedPlan(PlanRecord):
-    notice: Notice | None = Field(
-        default=None, description="Why `objectives` holds the model's output as plain text."
-    )
 
 
 class PlanQuota(ApiModel):

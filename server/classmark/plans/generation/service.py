@@ -13,7 +13,7 @@ from classmark.core.services import Services
 from classmark.plans.generation.errors import Failure, GenerationError
 from classmark.plans.generation.quota import is_model_configured
 from classmark.plans.generation.reservation import reserve_generation
-from classmark.plans.generation.schemas import GeneratedPlan, GenerationRequest
+from classmark.plans.generation.schemas import GenerationRequest
 from classmark.plans.generation.status import (
     FAILED,
     QUEUED,
@@ -23,6 +23,7 @@ from classmark.plans.generation.status import (
 )
 from classmark.plans.models import PlanGeneration
 from classmark.plans.resource import PLANS
+from classmark.plans.schemas import PlanRecord
 from classmark.sync.records import get_record
 
 TASK_NAME = "classmark.plans.tasks.generate_plan"
@@ -63,7 +64,7 @@ async def wait_for_outcome(services: Services, generation_id: UUID) -> PlanGener
         await asyncio.sleep(POLL_INTERVAL_SECONDS)
 
 
-async def generate_plan(context: MemberContext, request: GenerationRequest) -> GeneratedPlan:
+async def generate_plan(context: MemberContext, request: GenerationRequest) -> PlanRecord:
     services = context.services
     if not is_model_configured(services.settings):
         raise GenerationError(Failure.MODEL_NOT_CONFIGURED)
@@ -73,8 +74,7 @@ async def generate_plan(context: MemberContext, request: GenerationRequest) -> G
     generation = await wait_for_outcome(services, request.id)
     if generation.error_code:
         raise GenerationError(Failure(generation.error_code))
-    plan = await get_record(context, PLANS, request.id, GeneratedPlan)
-    return plan.model_copy(update={"notice": generation.notice})
+    return await get_record(context, PLANS, request.id, PlanRecord)
 
 
 async def cancel_generation(context: MemberContext, generation_id: UUID) -> None:

@@ -30,6 +30,7 @@ export function DuplicatePlanSheet({ plan, ...controls }: DuplicatePlanSheetProp
       subjectId: plan.subjectId,
       slotId: moveLesson(plan, { date, classId }).slotId,
       aiGenerated: plan.aiGenerated,
+      aiNotice: plan.aiNotice,
       state: 'draft',
     });
     recordUsageEvent('plan_create');

@@ -8,7 +8,6 @@ import { ScrollContent } from '../../../components/layout/ScrollContent';
 import { NotFoundState } from '../../../components/states/NotFoundState';
 import { MAX_TITLE_LENGTH } from '../../../constants/limits';
 import { useDisclosure } from '../../../hooks/useDisclosure';
-import type { GeneratedPlan } from '../../../services/planRequests';
 import type { PlanTarget } from '../../../types/navigation';
 import { usePlanEditor } from '../hooks/usePlanEditor';
 import { LessonFields } from './LessonFields';
@@ -24,10 +23,9 @@ const NOTICE_MESSAGES = {
 
 interface EditablePlanProps {
   target: PlanTarget;
-  notice: GeneratedPlan['notice'];
 }
 
-export function EditablePlan({ target, notice }: EditablePlanProps): ReactElement {
+export function EditablePlan({ target }: EditablePlanProps): ReactElement {
   const navigation = useNavigation();
   const actionSheet = useDisclosure();
   const editor = usePlanEditor(target);
@@ -55,7 +53,7 @@ export function EditablePlan({ target, notice }: EditablePlanProps): ReactElemen
     >
       <ScrollContent key={editor.rejectionCount}>
         {plan && <PlanBadges plan={plan} />}
-        {notice && <Notice tone="warning" message={NOTICE_MESSAGES[notice]} />}
+        {plan?.aiNotice && <Notice tone="warning" message={NOTICE_MESSAGES[plan.aiNotice]} />}
         {isDeleted && (
           <Notice
             tone="warning"

@@ -54,13 +54,12 @@ export function useAiPlan(params: RootStackParamList['AiPlan']): AiPlan {
   const awaitedId =
     state.status === 'opening' || state.status === 'failed' ? state.request.id : null;
   const planId = useRecord('plans', awaitedId)?.id;
-  const notice = state.status === 'opening' ? state.notice : null;
   useEffect(() => {
     if (planId) {
       allowLeaving();
-      navigation.dispatch(StackActions.replace('PlanEditor', { planId, notice }));
+      navigation.dispatch(StackActions.replace('PlanEditor', { planId }));
     }
-  }, [allowLeaving, navigation, notice, planId]);
+  }, [allowLeaving, navigation, planId]);
 
   const unavailabilityMessage = describeAiUnavailability(quota, isOnline);
   const isResetQuotaError = hasErrorCode(error, 'quota_exceeded') && Boolean(quota?.remaining);

@@ -45,11 +45,12 @@ export function usePlanEditor(target: PlanTarget): PlanEditor {
     if (!validValues) {
       return;
     }
+    const savedValues = { ...validValues, state, aiNotice: null };
     if (plan) {
       // `updateRecord` sends only the fields that differ from the current record.
-      updateRecord('plans', plan, { ...validValues, state });
+      updateRecord('plans', plan, savedValues);
     } else {
-      createRecord('plans', { ...validValues, state, aiGenerated: false });
+      createRecord('plans', { ...savedValues, aiGenerated: false });
       recordUsageEvent('plan_create');
     }
     toast.showSuccess(SAVE_MESSAGES[state]);

@@ -6,7 +6,6 @@ import { useApi } from '../../../hooks/useServices';
 import { useToast } from '../../../hooks/useToast';
 import { hasErrorCode, NETWORK_ERROR_CODE } from '../../../services/ApiError';
 import {
-  type GeneratedPlan,
   type GenerationRequest,
   requestGenerationCancellation,
   requestPlanGeneration,
@@ -17,8 +16,7 @@ export type GenerationStep = 'preparing' | 'writing' | 'opening';
 
 type GenerationState =
   | { status: 'idle' }
-  | { status: 'preparing' | 'writing'; request: GenerationRequest }
-  | { status: 'opening'; request: GenerationRequest; notice: GeneratedPlan['notice'] }
+  | { status: GenerationStep; request: GenerationRequest }
   | { status: 'failed'; request: GenerationRequest; error: unknown };
 
 interface PlanGeneration {
@@ -55,8 +53,8 @@ export function usePlanGeneration(): PlanGeneration {
     }
     setState({ status: 'writing', request });
     try {
-      const { notice } = await requestPlanGeneration(api, request, signal);
-      setState({ status: 'opening', request, notice });
+      await requestPlanGeneration(api, request, signal);
+      setState({ status: 'opening', request });
       await dispatch(synchronize());
     } catch (error) {
       if (!signal.aborted) {
