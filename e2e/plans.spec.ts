@@ -35,6 +35,18 @@ test('AI Plan opens a 45-minute draft with the AI flag and a library book', asyn
   ]);
 });
 
+test('a double tap on Generate plan drafts one plan', async ({ teacher, openDevice }) => {
+  await createScienceLesson(teacher);
+  const page = await openDevice(teacher);
+  await openPlans(page);
+  await fillAiPlan(page);
+
+  await page.getByRole('button', { name: 'Generate plan' }).dblclick();
+
+  await expect(page.getByText('Drafted with AI')).toBeVisible();
+  expect(await teacher.api.listRecords('plans')).toHaveLength(1);
+});
+
 test("the default export holds this week's plans by subject, then class, offline too", async ({
   teacher,
   openDevice,

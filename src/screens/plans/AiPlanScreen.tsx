@@ -20,13 +20,14 @@ export function AiPlanScreen({ route }: ScreenProps<'AiPlan'>): ReactElement {
   const { values, errors, quota, unavailabilityMessage, failureMessage, changeValues } = aiPlan;
 
   if (aiPlan.step) {
-    const cancelButton = (
-      <Button variant="secondary" label="Cancel" onPress={aiPlan.cancelGeneration} />
-    );
     return (
-      <Screen key="progress" title={TITLE} footer={<Footer>{cancelButton}</Footer>}>
+      <Screen key="progress" title={TITLE}>
         <ScrollContent>
-          <GenerationProgress topic={values.topic.trim()} step={aiPlan.step} />
+          <GenerationProgress
+            topic={values.topic.trim()}
+            step={aiPlan.step}
+            onCancel={aiPlan.cancelGeneration}
+          />
         </ScrollContent>
       </Screen>
     );

@@ -81,6 +81,18 @@ describe('Lesson Plans', () => {
     );
   });
 
+  it('creates one copy on a double tap', async () => {
+    const app = await renderList([buildMathsPlan()]);
+    await chooseAction('Fractions', /^Duplicate/);
+    const copyButton = await screen.findByRole('button', { name: 'Create copy' });
+
+    fireEvent.press(copyButton);
+    fireEvent.press(copyButton);
+    await app.synchronize();
+
+    expect(app.school.listRecords('plans')).toHaveLength(2);
+  });
+
   it('deletes a plan after a confirmation', async () => {
     const { school } = await renderList([buildMathsPlan()]);
     await chooseAction('Fractions', 'Delete plan');

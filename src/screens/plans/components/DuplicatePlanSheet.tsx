@@ -23,6 +23,10 @@ export function DuplicatePlanSheet({ plan, ...controls }: DuplicatePlanSheetProp
   const [classId, setClassId] = useState(plan.classId);
 
   const duplicatePlan = (): void => {
+    // The button still receives taps while the sheet slides away.
+    if (!controls.isOpen) {
+      return;
+    }
     createRecord('plans', {
       ...planValuesSchema.parse(plan),
       date,

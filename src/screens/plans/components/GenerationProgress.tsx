@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { Banner, BannerPanel } from '../../../components/common/Banner';
+import { Button } from '../../../components/common/Button';
 import { Card } from '../../../components/common/Card';
 import { Icon } from '../../../components/common/Icon';
 import { Shimmer } from '../../../components/states/Shimmer';
@@ -19,15 +20,24 @@ const SKELETON_LINE_WIDTHS = ['40%', '100%', '92%', '64%'] as const;
 interface GenerationProgressProps {
   topic: string;
   step: GenerationStep;
+  onCancel(): void;
 }
 
-export function GenerationProgress({ topic, step }: GenerationProgressProps): ReactElement {
+/** Cancel is at the top: in the footer, it would receive a second tap on Generate plan. */
+export function GenerationProgress({
+  topic,
+  step,
+  onCancel,
+}: GenerationProgressProps): ReactElement {
   const { onAccent } = useTheme().colors;
   const currentIndex = STEPS.findIndex(item => item.step === step);
   return (
     <>
       <Banner style={styles.stack}>
-        <Icon name="sparkles" size={28} color={onAccent} />
+        <View style={styles.header}>
+          <Icon name="sparkles" size={28} color={onAccent} />
+          <Button isCompact variant="secondary" label="Cancel" onPress={onCancel} />
+        </View>
         <AppText variant="title" color="onAccent" role="heading" numberOfLines={3}>
           {topic ? `Drafting “${topic}”` : 'Drafting your plan'}
         </AppText>
@@ -67,6 +77,7 @@ export function GenerationProgress({ topic, step }: GenerationProgressProps): Re
 
 const styles = StyleSheet.create({
   stack: { gap: spacing.md, padding: spacing.xl },
+  header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   step: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   label: { flex: 1 },
 });
