@@ -30,6 +30,7 @@ export const planValuesSchema = lessonValuesSchema.extend({
   activities: z.string(),
   assessment: z.string(),
   bookIds: z.array(z.string()),
+  aiGenerated: z.boolean(),
 });
 export type PlanValues = z.infer<typeof planValuesSchema>;
 
@@ -55,6 +56,7 @@ export const planFormSchema = z.object({
   activities: buildSectionSchema('activities'),
   assessment: buildSectionSchema('assessment'),
   bookIds: z.array(z.string()).max(MAX_BOOK_COUNT, `Link at most ${MAX_BOOK_COUNT} books.`),
+  aiGenerated: z.boolean(),
 });
 
 export const aiPlanFormSchema = validLessonSchema.extend({
@@ -63,7 +65,15 @@ export const aiPlanFormSchema = validLessonSchema.extend({
 });
 
 export function buildBlankPlanValues(lesson: LessonValues): PlanValues {
-  return { ...lesson, title: '', objectives: '', activities: '', assessment: '', bookIds: [] };
+  return {
+    ...lesson,
+    title: '',
+    objectives: '',
+    activities: '',
+    assessment: '',
+    bookIds: [],
+    aiGenerated: false,
+  };
 }
 
 /** Applies `changes`. The lesson keeps its period only on the same weekday, class and subject. */

@@ -134,6 +134,22 @@ describe('Plan Editor', () => {
     ]);
   });
 
+  it('keeps the other fields of a plan that is deleted before the first keystroke', async () => {
+    const app = await renderEditor({ activities: '<p>Fold</p>', aiGenerated: true });
+    await pressButton(/^Objectives: /);
+    app.school.deleteRecord('plans', app.plan.id);
+    await app.synchronize();
+
+    fireEvent.changeText(screen.getByPlaceholderText(/What will pupils/), '<p>Aim</p>');
+    await pressButton('Done');
+    await pressButton('Save draft');
+    await app.synchronize();
+
+    expect(app.school.listRecords('plans')).toMatchObject([
+      { objectives: '<p>Aim</p>', activities: '<p>Fold</p>', aiGenerated: true },
+    ]);
+  });
+
   it('says so when an untouched plan is deleted', async () => {
     const app = await renderEditor();
 

@@ -33,7 +33,6 @@ export function DuplicatePlanSheet({ plan, ...controls }: DuplicatePlanSheetProp
       classId,
       subjectId: plan.subjectId,
       slotId: moveLesson(plan, { date, classId }).slotId,
-      aiGenerated: plan.aiGenerated,
       aiNotice: plan.aiNotice,
       state: 'draft',
     });

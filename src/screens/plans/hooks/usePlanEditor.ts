@@ -50,7 +50,7 @@ export function usePlanEditor(target: PlanTarget): PlanEditor {
       // `updateRecord` sends only the fields that differ from the current record.
       updateRecord('plans', plan, savedValues);
     } else {
-      createRecord('plans', { ...savedValues, aiGenerated: false });
+      createRecord('plans', savedValues);
       recordUsageEvent('plan_create');
     }
     toast.showSuccess(SAVE_MESSAGES[state]);

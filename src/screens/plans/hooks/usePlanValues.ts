@@ -1,5 +1,6 @@
 import isEmpty from 'lodash/isEmpty';
 import omit from 'lodash/omit';
+import { useState } from 'react';
 import {
   buildBlankPlanValues,
   moveLesson,
@@ -32,13 +33,18 @@ function buildTargetKey({ planId, lesson }: PlanTarget): string {
  */
 export function usePlanValues(target: PlanTarget): PlanValuesState {
   const plan = useRecord('plans', target.planId);
+  // Another device can delete the plan between opening it and the first keystroke.
+  const [initialPlan] = useState(plan);
   const defaultLesson = useDefaultLesson();
   const [unsavedPlans, setUnsavedPlans] = useUnsavedPlans();
   const key = buildTargetKey(target);
   const unsavedPlan = unsavedPlans[key];
-  const baseValues = plan
-    ? planValuesSchema.parse(plan)
-    : (unsavedPlan?.baseValues ?? buildBlankPlanValues(target.lesson ?? defaultLesson));
+  const baseValues = planValuesSchema.parse(
+    plan ??
+      unsavedPlan?.baseValues ??
+      initialPlan ??
+      buildBlankPlanValues(target.lesson ?? defaultLesson),
+  );
   const values = { ...baseValues, ...unsavedPlan?.changes };
 
   const discardChanges = (): void => setUnsavedPlans(omit(unsavedPlans, key));
