@@ -1,12 +1,12 @@
 import { getGradeForClass } from '../../domain/books/bookForm';
 import type { BookDependents } from '../../domain/books/deletion';
 import type { Book } from '../../types/records';
+import { selectPlans } from '../selectors/plans';
 import { createListSelector, selectRecord } from '../selectors/records';
 import type { AppThunk, RootState } from '../types';
 import { updateRecords } from './recordActions';
 
 const selectTags = createListSelector('tags');
-const selectPlans = createListSelector('plans');
 
 export function selectBookDependents(state: RootState, books: readonly Book[]): BookDependents {
   const bookIds = new Set(books.map(book => book.id));
