@@ -31,6 +31,16 @@ def test_exactly_20_of_25_simultaneous_requests_generate_a_plan(author, model):
     assert len(author.get("/plans").json()["items"]) == len(model.requests) == 20
 
 
+def test_simultaneous_requests_with_one_id_generate_one_plan(author, model):
+    requests = [build_request(author)] * 5
+
+    with ThreadPoolExecutor(5) as executor:
+        responses = list(executor.map(lambda body: author.post("/plans/generate", body), requests))
+
+    assert {response.status_code for response in responses} == {200}
+    assert (len(model.requests), get_remaining_count(author)) == (1, 19)
+
+
 def test_request_at_the_limit_has_the_reset_time(author, database):
     insert_generations(database, author, count=20)
 

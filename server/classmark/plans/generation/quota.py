@@ -4,7 +4,7 @@ from zoneinfo import ZoneInfo
 from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from classmark.accounts.access import MemberContext
+from classmark.accounts.access import MemberContext, Membership
 from classmark.core.settings import Settings
 from classmark.plans.generation.schemas import PlanQuota
 from classmark.plans.generation.status import FAILED, expire_generations
@@ -25,25 +25,29 @@ def get_day_bounds(now: datetime, time_zone: str) -> tuple[datetime, datetime]:
     return start.astimezone(UTC), (start + timedelta(days=1)).astimezone(UTC)
 
 
-async def calculate_quota(session: AsyncSession, context: MemberContext) -> PlanQuota:
-    """Counts pending generations too. `session` must be in a transaction that commits."""
-    member = context.member
-    is_own = PlanGeneration.user_id == member.user_id
-    await expire_generations(session, is_own)
+async def load_day_bounds(session: AsyncSession, member: Membership) -> tuple[datetime, datetime]:
     time_zone = await session.scalar(select(School.time_zone).where(School.id == member.school_id))
-    day_start, day_end = get_day_bounds(datetime.now(UTC), time_zone or "UTC")
+    return get_day_bounds(datetime.now(UTC), time_zone or "UTC")
+
+
+async def count_remaining(session: AsyncSession, member: Membership, day_start: datetime) -> int:
+    """Pending generations count as used, so call `expire_generations` first."""
     used = select(func.count()).where(
-        is_own, PlanGeneration.status != FAILED, PlanGeneration.created_at >= day_start
+        PlanGeneration.user_id == member.user_id,
+        PlanGeneration.status != FAILED,
+        PlanGeneration.created_at >= day_start,
     )
-    used_count = (await session.execute(used)).scalar_one()
-    return PlanQuota(
-        limit=DAILY_GENERATION_LIMIT,
-        remaining=max(0, DAILY_GENERATION_LIMIT - used_count),
-        reset_at=day_end,
-        is_model_configured=is_model_configured(context.services.settings),
-    )
+    return max(0, DAILY_GENERATION_LIMIT - (await session.execute(used)).scalar_one())
 
 
 async def get_quota(context: MemberContext) -> PlanQuota:
+    member = context.member
     async with context.services.open_session.begin() as session:
-        return await calculate_quota(session, context)
+        await expire_generations(session, PlanGeneration.user_id == member.user_id)
+        day_start, day_end = await load_day_bounds(session, member)
+        return PlanQuota(
+            limit=DAILY_GENERATION_LIMIT,
+            remaining=await count_remaining(session, member, day_start),
+            reset_at=day_end,
+            is_model_configured=is_model_configured(context.services.settings),
+        )

@@ -1,4 +1,5 @@
 from datetime import timedelta
+from uuid import UUID
 
 from sqlalchemy import func, select
 from sqlalchemy.dialects.postgresql import insert
@@ -8,9 +9,13 @@ from classmark.accounts.access import MemberContext, Membership
 from classmark.accounts.models import User
 from classmark.classes.models import ClassGroup, Subject
 from classmark.core.errors import ConflictError, RateLimitedError, build_field_error
-from classmark.plans.generation.quota import calculate_quota
+from classmark.plans.generation.quota import (
+    DAILY_GENERATION_LIMIT,
+    count_remaining,
+    load_day_bounds,
+)
 from classmark.plans.generation.schemas import GenerationRequest
-from classmark.plans.generation.status import QUEUED
+from classmark.plans.generation.status import QUEUED, expire_generations
 from classmark.plans.models import LessonPlan, PlanGeneration
 
 
@@ -29,38 +34,56 @@ async def check_references(
             raise build_field_error(field, message, code="invalid_reference")
 
 
+async def is_repeated_request(session: AsyncSession, member: Membership, plan_id: UUID) -> bool:
+    user_id = await session.scalar(
+        select(PlanGeneration.user_id).where(PlanGeneration.id == plan_id)
+    )
+    return user_id == member.user_id
+
+
+async def insert_generation(
+    session: AsyncSession, context: MemberContext, request: GenerationRequest
+) -> bool:
+    """Returns False if a generation has `request.id` already."""
+    timeout = timedelta(seconds=context.services.settings.model_timeout_seconds)
+    statement = insert(PlanGeneration).values(
+        id=request.id,
+        user_id=context.member.user_id,
+        school_id=context.member.school_id,
+        request=request.model_dump(mode="json"),
+        status=QUEUED,
+        created_at=func.now(),
+        deadline_at=func.now() + timeout,
+    )
+    inserted = statement.on_conflict_do_nothing().returning(PlanGeneration.id)
+    return await session.scalar(inserted) is not None
+
+
 async def reserve_generation(context: MemberContext, request: GenerationRequest) -> bool:
     """Takes one unit of the quota. Returns False if the user already sent `request.id`."""
     member = context.member
     id_conflict = ConflictError(f"id {request.id} is already in use")
     async with context.services.open_session.begin() as session:
-        # The lock makes counting and inserting one step for this user's requests.
-        await session.execute(
-            select(User.id).where(User.id == member.user_id).with_for_update(key_share=True)
-        )
-        existing = await session.get(PlanGeneration, request.id)
-        if existing and existing.user_id == member.user_id:
+        if await is_repeated_request(session, member, request.id):
             return False
         if await session.get(LessonPlan, request.id):
             raise id_conflict
         await check_references(session, member, request)
+        await expire_generations(session, PlanGeneration.user_id == member.user_id)
+        day_start, day_end = await load_day_bounds(session, member)
 
-        quota = await calculate_quota(session, context)
-        if quota.remaining == 0:
-            message = f"A user may generate {quota.limit} plans a day"
-            raise RateLimitedError(message, code="quota_exceeded", reset_at=quota.reset_at)
-
-        timeout = timedelta(seconds=context.services.settings.model_timeout_seconds)
-        statement = insert(PlanGeneration).values(
-            id=request.id,
-            user_id=member.user_id,
-            school_id=member.school_id,
-            request=request.model_dump(mode="json"),
-            status=QUEUED,
-            created_at=func.now(),
-            deadline_at=func.now() + timeout,
+        # The lock makes counting and inserting one step. It comes last, because this user's
+        # other requests wait for it within lock_timeout.
+        await session.execute(
+            select(User.id).where(User.id == member.user_id).with_for_update(key_share=True)
         )
-        inserted = statement.on_conflict_do_nothing().returning(PlanGeneration.id)
-        if await session.scalar(inserted) is None:
+        remaining_count = await count_remaining(session, member, day_start)
+        if remaining_count > 0 and await insert_generation(session, context, request):
+            return True
+        # A simultaneous request with the same id may have held the lock first.
+        if await is_repeated_request(session, member, request.id):
+            return False
+        if remaining_count > 0:
             raise id_conflict
-    return True
+        message = f"A user may generate {DAILY_GENERATION_LIMIT} plans a day"
+        raise RateLimitedError(message, code="quota_exceeded", reset_at=day_end)
