@@ -16,9 +16,5 @@ export function PlanEditorScreen({ route }: ScreenProps<'PlanEditor'>): ReactEle
       ? selectPlanViews(state).find(view => view.plan.id === plan.id)
       : undefined,
   );
-  return readOnlyView ? (
-    <ReadOnlyPlan view={readOnlyView} />
-  ) : (
-    <EditablePlan target={target} />
-  );
+  return readOnlyView ? <ReadOnlyPlan view={readOnlyView} /> : <EditablePlan target={target} />;
 }
