@@ -1,7 +1,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import func, select, true
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -17,6 +17,9 @@ from classmark.plans.generation.quota import (
 from classmark.plans.generation.schemas import GenerationRequest
 from classmark.plans.generation.status import QUEUED, expire_generations
 from classmark.plans.models import LessonPlan, PlanGeneration
+
+# A burst of requests queues for one lock, which on a busy server outlasts the default timeout.
+QUOTA_LOCK_TIMEOUT = "30s"
 
 
 async def check_references(
@@ -39,6 +42,14 @@ async def is_repeated_request(session: AsyncSession, member: Membership, plan_id
         select(PlanGeneration.user_id).where(PlanGeneration.id == plan_id)
     )
     return user_id == member.user_id
+
+
+async def lock_quota(session: AsyncSession, member: Membership) -> None:
+    """Makes counting and inserting one step for this user, until the transaction ends."""
+    await session.execute(select(func.set_config("lock_timeout", QUOTA_LOCK_TIMEOUT, true())))
+    await session.execute(
+        select(User.id).where(User.id == member.user_id).with_for_update(key_share=True)
+    )
 
 
 async def insert_generation(
@@ -72,11 +83,7 @@ async def reserve_generation(context: MemberContext, request: GenerationRequest)
         await expire_generations(session, PlanGeneration.user_id == member.user_id)
         day_start, day_end = await load_day_bounds(session, member)
 
-        # The lock makes counting and inserting one step. It comes last, because this user's
-        # other requests wait for it within lock_timeout.
-        await session.execute(
-            select(User.id).where(User.id == member.user_id).with_for_update(key_share=True)
-        )
+        await lock_quota(session, member)
         remaining_count = await count_remaining(session, member, day_start)
         if remaining_count > 0 and await insert_generation(session, context, request):
             return True
