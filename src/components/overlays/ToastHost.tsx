@@ -9,9 +9,6 @@ import { AppText } from '../common/AppText';
 import { IconTile } from '../common/IconTile';
 import { TextButton } from '../common/TextButton';
 
-// Keeps the header's buttons tappable while a toast shows.
-const HEADER_CLEARANCE = sizes.header + spacing.sm;
-
 type ToastCardProps = ToastConfigParams<{ action?: ToastAction } | undefined>;
 
 function ToastCard({ type, text1, props, hide, isVisible }: ToastCardProps): ReactElement | null {
@@ -49,11 +46,25 @@ const TOAST_CONFIG: ToastConfig = {
   error: props => <ToastCard {...props} />,
 };
 
+/** Clipped below the header, because a toast that slid across it would take its buttons' taps. */
 export function ToastHost(): ReactElement {
-  return <Toast config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top + HEADER_CLEARANCE} />;
+  const styles = useStyles();
+  return (
+    <View style={[styles.host, { top: useSafeAreaInsets().top + sizes.header }]}>
+      <Toast config={TOAST_CONFIG} topOffset={spacing.sm} />
+    </View>
+  );
 }
 
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
+  host: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    overflow: 'hidden',
+    pointerEvents: 'box-none',
+  },
   toast: {
     width: '92%',
     maxWidth: 480,
