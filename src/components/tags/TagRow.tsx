@@ -59,7 +59,7 @@ function TagRowView({
         </View>
       </View>
       <View style={styles.texts}>
-        <AppText variant="bodyStrong" numberOfLines={1}>
+        <AppText variant="bodyStrong" numberOfLines={2}>
           {title}
         </AppText>
         <AppText variant="small" color="textMuted" numberOfLines={1}>
