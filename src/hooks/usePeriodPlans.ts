@@ -4,7 +4,7 @@ import type { Period } from '../domain/plans/periodPlan';
 import { getDurationMin } from '../domain/timetable/slots';
 import { selectPeriodPlanFinder } from '../store/selectors/plans';
 import type { LessonPlan } from '../types/records';
-import { useAppSelector } from './useAppStore';
+import { useFocusedSelector } from './useFocusedSelector';
 
 interface PeriodPlans {
   /** Finds the plan that the period's teacher wrote for it. */
@@ -15,7 +15,7 @@ interface PeriodPlans {
 
 export function usePeriodPlans(): PeriodPlans {
   const navigation = useNavigation();
-  const findPlan = useAppSelector(selectPeriodPlanFinder);
+  const findPlan = useFocusedSelector(selectPeriodPlanFinder);
 
   return useMemo(() => {
     const openPlan = (period: Period): void => {

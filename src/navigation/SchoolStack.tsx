@@ -72,8 +72,7 @@ export function SchoolStack(): ReactElement {
       <Stack.Screen name="PlanSection" component={PlanSectionScreen} />
       <Stack.Screen name="AiPlan" component={AiPlanScreen} />
       <Stack.Screen name="ExportPlans" component={ExportPlansScreen} />
-      {/* Otherwise its grid would render again beneath each tap in BulkAssign. */}
-      <Stack.Screen name="Timetable" component={TimetableScreen} options={{ freezeOnBlur: true }} />
+      <Stack.Screen name="Timetable" component={TimetableScreen} />
       <Stack.Screen name="SlotGenerator" component={SlotGeneratorScreen} />
       <Stack.Screen name="SlotTimes" component={SlotTimesScreen} />
       <Stack.Screen name="EntryEditor" component={EntryEditorScreen} />

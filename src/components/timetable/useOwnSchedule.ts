@@ -7,6 +7,7 @@ import {
 } from '../../domain/calendar';
 import type { Lesson } from '../../domain/timetable/types';
 import { useAppSelector } from '../../hooks/useAppStore';
+import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 import { useNow } from '../../hooks/useNow';
 import { selectSchool } from '../../store/selectors/session';
 import { selectOwnLessons } from '../../store/selectors/timetable';
@@ -24,7 +25,7 @@ export function useOwnSchedule(): OwnSchedule {
   const { weekDays } = useAppSelector(selectSchool);
   const date = toCalendarDate(now);
   const weekDay = getWeekDay(date);
-  const weekLessons = useAppSelector(selectOwnLessons).filter(({ slot }) =>
+  const weekLessons = useFocusedSelector(selectOwnLessons).filter(({ slot }) =>
     weekDays.includes(slot.day),
   );
   const todayLessons = weekLessons.filter(({ slot }) => slot.day === weekDay);

@@ -10,7 +10,7 @@ import { formatCount } from '../../domain/text';
 import { listDaySlots } from '../../domain/timetable/slots';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { selectSchool } from '../../store/selectors/session';
-import { selectLessonsBySlotId, selectSlots } from '../../store/selectors/timetable';
+import { selectSlots } from '../../store/selectors/timetable';
 import type { ScreenProps } from '../../types/navigation';
 import type { TimeSlot } from '../../types/records';
 import { AdminOnly } from './components/AdminOnly';
@@ -24,21 +24,16 @@ import { useBulkAssign } from './useBulkAssign';
 export function BulkAssignScreen({ navigation, route }: ScreenProps<'BulkAssign'>): ReactElement {
   const { weekDays } = useAppSelector(selectSchool);
   const slots = useAppSelector(selectSlots);
-  const lessonsBySlotId = useAppSelector(selectLessonsBySlotId);
-  const { control, draft, addedIds, togglePeriod, undoLastEntry } = useBulkAssign(route.params);
+  const { control, draft, addedEntries, togglePeriod, undoLastEntry } = useBulkAssign(route.params);
 
-  const renderPeriod = (slot: TimeSlot): ReactElement => {
-    const lessons = lessonsBySlotId[slot.id] ?? [];
-    return (
-      <BulkAssignCell
-        slot={slot}
-        lessons={lessons}
-        draft={draft}
-        addedIds={lessons.map(({ entry }) => entry.id).filter(id => addedIds.includes(id))}
-        onToggle={togglePeriod}
-      />
-    );
-  };
+  const renderPeriod = (slot: TimeSlot): ReactElement => (
+    <BulkAssignCell
+      slot={slot}
+      draft={draft}
+      addedIds={addedEntries.filter(({ slotId }) => slotId === slot.id).map(({ id }) => id)}
+      onToggle={togglePeriod}
+    />
+  );
   const buildColumn = (day: number): GridColumn => ({
     key: String(day),
     heading: <ColumnHeading title={formatWeekDay(day, 'short')} />,
@@ -58,7 +53,7 @@ export function BulkAssignScreen({ navigation, route }: ScreenProps<'BulkAssign'
               variant="secondary"
               icon="arrow-undo-outline"
               label="Undo"
-              isDisabled={addedIds.length === 0}
+              isDisabled={addedEntries.length === 0}
               onPress={undoLastEntry}
             />
             <Button isCompact label="Done" onPress={() => navigation.goBack()} />
@@ -69,8 +64,8 @@ export function BulkAssignScreen({ navigation, route }: ScreenProps<'BulkAssign'
           <RejectionNotice />
           <AssignmentFields control={control} />
           <AppText variant="small" color="textMuted" aria-live="polite">
-            {addedIds.length > 0
-              ? `${formatCount(addedIds.length, 'lesson')} added and saved.`
+            {addedEntries.length > 0
+              ? `${formatCount(addedEntries.length, 'lesson')} added and saved.`
               : 'Choose the lesson, then tap each free period for it.'}
           </AppText>
         </View>

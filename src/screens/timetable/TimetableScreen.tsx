@@ -6,7 +6,7 @@ import { Screen } from '../../components/layout/Screen';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { EmptyState } from '../../components/states/EmptyState';
 import { spacing } from '../../constants/theme';
-import { useAppSelector } from '../../hooks/useAppStore';
+import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { selectOwnLessons } from '../../store/selectors/timetable';
 import type { ScreenProps } from '../../types/navigation';
@@ -28,7 +28,7 @@ export function TimetableScreen({ navigation }: ScreenProps<'Timetable'>): React
   const view = useTimetableView();
   const { isGenerating, sharePdf, cancelSharing } = useTimetablePdf(view);
   const refreshControl = useRefreshControl();
-  const ownLessons = useAppSelector(selectOwnLessons);
+  const ownLessons = useFocusedSelector(selectOwnLessons);
   const { isAdmin } = view;
 
   if (isAdmin ? view.slots.length === 0 : ownLessons.length === 0) {

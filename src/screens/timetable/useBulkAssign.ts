@@ -1,6 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import isEqual from 'lodash/isEqual';
 import { useCallback, useRef } from 'react';
 import { useForm, type Control } from 'react-hook-form';
+import { v4 as createUuid } from 'uuid';
 import {
   assignmentSchema,
   type Assignment,
@@ -11,17 +13,24 @@ import { useAppSelector, useAppStore } from '../../hooks/useAppStore';
 import { useRecordActions } from '../../hooks/useRecordActions';
 import { usePlatform } from '../../hooks/useServices';
 import { useToast } from '../../hooks/useToast';
-import { selectLessons, selectLessonsBySlotId } from '../../store/selectors/timetable';
+import { selectRecord } from '../../store/selectors/records';
+import { selectLessonsBySlotId } from '../../store/selectors/timetable';
+import type { RootState } from '../../store/types';
 import type { RootStackParamList } from '../../types/navigation';
+import type { TimetableEntry } from '../../types/records';
 
 interface BulkAssign {
   control: Control<AssignmentInput, unknown, Assignment>;
   draft: AssignmentInput;
   /** The entries added on this screen that still exist, oldest first. */
-  addedIds: string[];
+  addedEntries: Pick<TimetableEntry, 'id' | 'slotId'>[];
   /** Fills a free period, or empties one that was filled on this screen. */
   togglePeriod(slotId: string): void;
   undoLastEntry(): void;
+}
+
+function selectExistingEntries(state: RootState, ids: readonly string[]): TimetableEntry[] {
+  return ids.flatMap(id => selectRecord(state, 'entries', id) ?? []);
 }
 
 export function useBulkAssign({
@@ -32,8 +41,13 @@ export function useBulkAssign({
   const toast = useToast();
   const { haptics } = usePlatform();
   const { createRecord, deleteRecords } = useRecordActions();
-  const lessons = useAppSelector(selectLessons);
   const createdIds = useRef<string[]>([]);
+  // Without their revisions, so that the server's reply does not render the screen again.
+  const addedEntries = useAppSelector(
+    state =>
+      selectExistingEntries(state, createdIds.current).map(({ id, slotId }) => ({ id, slotId })),
+    isEqual,
+  );
   const { control, getValues, trigger, watch } = useForm({
     resolver: zodResolver(assignmentSchema),
     mode: 'onChange',
@@ -63,21 +77,18 @@ export function useBulkAssign({
       } else if (clash) {
         toast.showError(describeClash(clash.kind, clash.lesson));
       } else {
-        const { id } = createRecord('entries', { ...assignment, slotId });
+        // The id is listed first, because creating the record runs the selector of `addedEntries`.
+        const id = createUuid();
         createdIds.current.push(id);
+        createRecord('entries', { ...assignment, id, slotId });
         haptics.trigger('success');
       }
     },
     [createRecord, deleteRecords, getValues, haptics, store, toast, trigger],
   );
 
-  const entriesById = new Map(lessons.map(({ entry }) => [entry.id, entry]));
-  const addedEntries = createdIds.current.flatMap(id => entriesById.get(id) ?? []);
-  return {
-    control,
-    draft: watch(),
-    addedIds: addedEntries.map(({ id }) => id),
-    togglePeriod,
-    undoLastEntry: () => deleteRecords('entries', addedEntries.slice(-1)),
-  };
+  const undoLastEntry = (): void =>
+    deleteRecords('entries', selectExistingEntries(store.getState(), createdIds.current).slice(-1));
+
+  return { control, draft: watch(), addedEntries, togglePeriod, undoLastEntry };
 }

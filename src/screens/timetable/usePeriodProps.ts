@@ -3,6 +3,7 @@ import type { CalendarDate } from '../../domain/calendar';
 import { filterLessons, getScopeFields } from '../../domain/timetable/scope';
 import type { Lesson, TimetableScope } from '../../domain/timetable/types';
 import { useAppSelector } from '../../hooks/useAppStore';
+import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 import { usePeriodPlans } from '../../hooks/usePeriodPlans';
 import { selectCurrentMember } from '../../store/selectors/session';
 import { selectLessonsBySlotId } from '../../store/selectors/timetable';
@@ -26,7 +27,7 @@ type GetPeriodProps = (scope: TimetableScope, date: CalendarDate, slot: TimeSlot
 export function usePeriodProps(view: TimetableView): GetPeriodProps {
   const navigation = useNavigation();
   const userId = useAppSelector(selectCurrentMember).id;
-  const lessonsBySlotId = useAppSelector(selectLessonsBySlotId);
+  const lessonsBySlotId = useFocusedSelector(selectLessonsBySlotId);
   const { findPlan, openPlan } = usePeriodPlans();
 
   return (scope, date, slot) => {

@@ -1,4 +1,5 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import compact from 'lodash/compact';
 import groupBy from 'lodash/groupBy';
 import keyBy from 'lodash/keyBy';
 import { z } from 'zod';
@@ -7,7 +8,7 @@ import { parseMinutes } from '../../domain/timetable/minutes';
 import { filterLessons } from '../../domain/timetable/scope';
 import type { EntryFields, Lesson } from '../../domain/timetable/types';
 import type { ErrorResponse } from '../../services/ApiError';
-import type { TimeSlot } from '../../types/records';
+import type { TimeSlot, TimetableEntry } from '../../types/records';
 import type { RootState } from '../types';
 import { createListSelector } from './records';
 import { selectClasses, selectMembers, selectSubjects } from './school';
@@ -42,20 +43,24 @@ const selectLessonResolver = createSelector(
   },
 );
 
-/** Every lesson that the user may see, in order of day and time. */
-export const selectLessons = createSelector(
-  [selectEntries, selectLessonResolver],
-  (entries, resolveLesson): Lesson[] =>
-    entries
-      .flatMap(entry => {
-        const details = resolveLesson(entry);
-        return details ? [{ ...details, entry }] : [];
-      })
-      .sort((first, second) => compareSlots(first.slot, second.slot)),
+/** A lesson keeps its identity while its entry does, so that one edit renders only one cell. */
+const selectLessonBuilder = createSelector(selectLessonResolver, resolveLesson =>
+  weakMapMemoize((entry: TimetableEntry): Lesson | null => {
+    const details = resolveLesson(entry);
+    return details && { ...details, entry };
+  }),
 );
 
-export const selectLessonsBySlotId = createSelector(selectLessons, lessons =>
-  groupBy(lessons, lesson => lesson.slot.id),
+export const selectLessonsBySlotId = createSelector(
+  [selectEntries, selectLessonBuilder],
+  (entries, buildLesson) =>
+    groupBy(compact(entries.map(entry => buildLesson(entry))), lesson => lesson.slot.id),
+);
+
+/** Every lesson that the user may see, in order of day and time. */
+export const selectLessons = createSelector(
+  [selectSlots, selectLessonsBySlotId],
+  (slots, lessonsBySlotId): Lesson[] => slots.flatMap(slot => lessonsBySlotId[slot.id] ?? []),
 );
 
 export const selectOwnLessons = createSelector(

@@ -1,5 +1,5 @@
 import sortBy from 'lodash/sortBy';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { FieldRow } from '../../../components/forms/FieldRow';
 import { ClassField, SubjectField } from '../../../components/forms/SchoolFields';
@@ -19,7 +19,7 @@ interface AssignmentFieldsProps {
   concurrentLessons?: readonly Lesson[];
 }
 
-export function AssignmentFields({
+function AssignmentFieldsContent({
   control,
   concurrentLessons,
 }: AssignmentFieldsProps): ReactElement {
@@ -80,3 +80,6 @@ export function AssignmentFields({
     </>
   );
 }
+
+// Memoised, so that its three pickers do not render again for each lesson that is added.
+export const AssignmentFields = memo(AssignmentFieldsContent);

@@ -1,24 +1,25 @@
 import isEqual from 'lodash/isEqual';
 import { memo, type ReactElement } from 'react';
+import { shallowEqual } from 'react-redux';
 import { accents } from '../../../constants/theme';
 import { joinDetails } from '../../../domain/text';
 import { findClash, findLessonInSameRoom } from '../../../domain/timetable/clashes';
-import type { EntryDraft, Lesson } from '../../../domain/timetable/types';
+import type { EntryDraft } from '../../../domain/timetable/types';
 import {
   abbreviateName,
   describeAvailability,
   formatLessonTitle,
   formatSlotStart,
 } from '../../../domain/timetable/wording';
+import { useAppSelector } from '../../../hooks/useAppStore';
+import { selectLessonsBySlotId } from '../../../store/selectors/timetable';
 import type { TimeSlot } from '../../../types/records';
 import { GridCell } from './GridCell';
 
 interface BulkAssignCellProps {
   slot: TimeSlot;
-  /** Every lesson of `slot`. */
-  lessons: readonly Lesson[];
   draft: Omit<EntryDraft, 'slotId'>;
-  /** The entries of `lessons` that were added on this screen. */
+  /** The entries of `slot` that were added on this screen. */
   addedIds: readonly string[];
   onToggle(slotId: string): void;
 }
@@ -26,11 +27,14 @@ interface BulkAssignCellProps {
 /** Shows the class's lesson, or that the teacher is with another class, or that both are free. */
 function BulkAssignCellContent({
   slot,
-  lessons,
   draft,
   addedIds,
   onToggle,
 }: BulkAssignCellProps): ReactElement {
+  const lessons = useAppSelector(
+    state => selectLessonsBySlotId(state)[slot.id] ?? [],
+    shallowEqual,
+  );
   const onPress = (): void => onToggle(slot.id);
   const candidate = { ...draft, slotId: slot.id };
   const classLesson = lessons.find(({ entry }) => entry.classId === draft.classId);
@@ -71,5 +75,5 @@ function BulkAssignCellContent({
   return <GridCell label={label} lines={lines} icon="add" onPress={onPress} />;
 }
 
-// Compared by value, because each edit rebuilds every slot's list of lessons.
+// Compared by value, because `draft` and `addedIds` are rebuilt on each render of the screen.
 export const BulkAssignCell = memo(BulkAssignCellContent, isEqual);

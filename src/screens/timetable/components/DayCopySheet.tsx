@@ -9,7 +9,7 @@ import { spacing } from '../../../constants/theme';
 import { formatWeekDay, getWeekDay } from '../../../domain/calendar';
 import { formatCount } from '../../../domain/text';
 import { buildDayCopy, type DayCopy } from '../../../domain/timetable/dayCopy';
-import { useAppSelector } from '../../../hooks/useAppStore';
+import { useFocusedSelector } from '../../../hooks/useFocusedSelector';
 import { useRecordActions } from '../../../hooks/useRecordActions';
 import { useToast } from '../../../hooks/useToast';
 import { selectLessons } from '../../../store/selectors/timetable';
@@ -32,7 +32,7 @@ export function DayCopySheet({
   ...controls
 }: ModalControls & { view: TimetableView }): ReactElement {
   const { slots, scope, weekDays } = view;
-  const lessons = useAppSelector(selectLessons);
+  const lessons = useFocusedSelector(selectLessons);
   const { createRecords, deleteRecords } = useRecordActions();
   const toast = useToast();
   const [chosenSourceDay, setSourceDay] = useState<number>();

@@ -5,6 +5,7 @@ import { FilterChip } from '../../../components/forms/FilterChip';
 import { formatCount } from '../../../domain/text';
 import type { TimetableScope } from '../../../domain/timetable/types';
 import { useAppSelector } from '../../../hooks/useAppStore';
+import { useFocusedSelector } from '../../../hooks/useFocusedSelector';
 import { selectClasses, selectMembers } from '../../../store/selectors/school';
 import { selectLessons } from '../../../store/selectors/timetable';
 
@@ -15,7 +16,7 @@ interface ScopeChipsProps {
 
 export function ScopeChips({ scope, onChange }: ScopeChipsProps): ReactElement {
   const classes = useAppSelector(selectClasses);
-  const lessonCounts = countBy(useAppSelector(selectLessons), ({ entry }) => entry.teacherId);
+  const lessonCounts = countBy(useFocusedSelector(selectLessons), ({ entry }) => entry.teacherId);
   const teacherOptions = useAppSelector(selectMembers).map(({ id, displayName }) => {
     const lessonCount = lessonCounts[id] ?? 0;
     return {

@@ -8,6 +8,7 @@ import { BottomSheet } from '../../../components/overlays/BottomSheet';
 import { joinDetails } from '../../../domain/text';
 import { formatSlotStart } from '../../../domain/timetable/wording';
 import { useAppSelector } from '../../../hooks/useAppStore';
+import { useFocusedSelector } from '../../../hooks/useFocusedSelector';
 import { selectClasses } from '../../../store/selectors/school';
 import { selectLessonsBySlotId } from '../../../store/selectors/timetable';
 import type { RootStackParamList } from '../../../types/navigation';
@@ -24,7 +25,7 @@ export function SlotLessonsSheet({
 }: ModalControls & { slot: TimeSlot }): ReactElement {
   const navigation = useNavigation();
   const classes = useAppSelector(selectClasses);
-  const lessons = useAppSelector(selectLessonsBySlotId)[slot.id] ?? [];
+  const lessons = useFocusedSelector(selectLessonsBySlotId)[slot.id] ?? [];
   const chosenParams = useRef<EditorParams | null>(null);
 
   const chooseEntry = (params: Omit<EditorParams, 'slotId'>): void => {

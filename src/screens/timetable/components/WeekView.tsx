@@ -5,6 +5,7 @@ import { formatCount, joinDetails } from '../../../domain/text';
 import { listDaySlots } from '../../../domain/timetable/slots';
 import { formatSlotStart } from '../../../domain/timetable/wording';
 import { useAppSelector } from '../../../hooks/useAppStore';
+import { useFocusedSelector } from '../../../hooks/useFocusedSelector';
 import { useDisclosure } from '../../../hooks/useDisclosure';
 import { selectClasses } from '../../../store/selectors/school';
 import { selectLessonsBySlotId } from '../../../store/selectors/timetable';
@@ -21,7 +22,7 @@ import { SlotLessonsSheet } from './SlotLessonsSheet';
 export function WeekView({ view }: { view: TimetableView }): ReactElement {
   const { scope, dates, today, currentSlot } = view;
   const getPeriodProps = usePeriodProps(view);
-  const lessonsBySlotId = useAppSelector(selectLessonsBySlotId);
+  const lessonsBySlotId = useFocusedSelector(selectLessonsBySlotId);
   const classCount = useAppSelector(selectClasses).length;
   const sheet = useDisclosure();
   const [openedSlot, setOpenedSlot] = useState<TimeSlot>();
