@@ -26,9 +26,10 @@ export function BulkAssignScreen({ navigation, route }: ScreenProps<'BulkAssign'
   const slots = useAppSelector(selectSlots);
   const { control, draft, addedEntries, togglePeriod, undoLastEntry } = useBulkAssign(route.params);
 
-  const renderPeriod = (slot: TimeSlot): ReactElement => (
+  const renderPeriod = (slot: TimeSlot, lineWidthEm: number): ReactElement => (
     <BulkAssignCell
       slot={slot}
+      lineWidthEm={lineWidthEm}
       draft={draft}
       addedIds={addedEntries.filter(({ slotId }) => slotId === slot.id).map(({ id }) => id)}
       onToggle={togglePeriod}

@@ -4,6 +4,7 @@ import { shallowEqual } from 'react-redux';
 import { accents } from '../../../constants/theme';
 import { joinDetails } from '../../../domain/text';
 import { findClash, findLessonInSameRoom } from '../../../domain/timetable/clashes';
+import { buildSubjectLines } from '../../../domain/timetable/subjectLines';
 import type { EntryDraft } from '../../../domain/timetable/types';
 import {
   abbreviateName,
@@ -18,6 +19,7 @@ import { GridCell } from './GridCell';
 
 interface BulkAssignCellProps {
   slot: TimeSlot;
+  lineWidthEm: number;
   draft: Omit<EntryDraft, 'slotId'>;
   /** The entries of `slot` that were added on this screen. */
   addedIds: readonly string[];
@@ -27,6 +29,7 @@ interface BulkAssignCellProps {
 /** Shows the class's lesson, or that the teacher is with another class, or that both are free. */
 function BulkAssignCellContent({
   slot,
+  lineWidthEm,
   draft,
   addedIds,
   onToggle,
@@ -48,11 +51,13 @@ function BulkAssignCellContent({
   ]);
 
   if (classLesson) {
+    const subjectLines = buildSubjectLines(classLesson.subjectName, lineWidthEm);
     return (
       <GridCell
         label={label}
         accent={classLesson.subjectColor}
-        lines={[classLesson.subjectName, abbreviateName(classLesson.teacherName)]}
+        lines={[...subjectLines, abbreviateName(classLesson.teacherName)]}
+        titleLineCount={subjectLines.length}
         icon={isAdded ? 'checkmark-circle' : undefined}
         isHighlighted={isAdded}
         onPress={onPress}

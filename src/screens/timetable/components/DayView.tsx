@@ -52,9 +52,10 @@ function DayContent({ view }: { view: TimetableView }): ReactElement {
     key: id,
     heading: <ColumnHeading title={name} />,
     slots,
-    renderPeriod: slot => (
+    renderPeriod: (slot, lineWidthEm) => (
       <PeriodCell
         {...getPeriodProps({ kind: 'class', classId: id }, date, slot)}
+        lineWidthEm={lineWidthEm}
         columnName={name}
       />
     ),

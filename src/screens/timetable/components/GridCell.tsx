@@ -5,14 +5,17 @@ import { AppText } from '../../../components/common/AppText';
 import { Icon, type IconName } from '../../../components/common/Icon';
 import { fonts, getTint, radii } from '../../../constants/theme';
 import { createThemedStyles, useTheme } from '../../../hooks/useTheme';
+import { CELL_PADDING } from './useGridMetrics';
 
 interface GridCellProps {
   /** What a screen reader says. */
   label: string;
   /** Tints the cell. Without it the cell is drawn as free. */
   accent?: string;
-  /** Up to three lines, counting the icon. The first is the title. */
+  /** Up to four lines, counting the icon. */
   lines?: readonly string[];
+  /** How many of the first `lines` are bold. */
+  titleLineCount?: number;
   icon?: IconName;
   isHighlighted?: boolean;
   onPress?(): void;
@@ -22,6 +25,7 @@ export function GridCell({
   label,
   accent,
   lines = [],
+  titleLineCount = 1,
   icon,
   isHighlighted = false,
   onPress,
@@ -44,7 +48,7 @@ export function GridCell({
           key={index}
           variant="caption"
           numberOfLines={1}
-          style={[styles.line, index === 0 && styles.title, { color }]}
+          style={[styles.line, index < titleLineCount && styles.title, { color }]}
         >
           {line}
         </AppText>
@@ -74,6 +78,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   free: { borderWidth: 1, borderStyle: 'dashed', borderColor: `${colors.fieldBorder}80` },
   highlighted: { boxShadow: `inset 0px 0px 0px 2px ${colors.primary}` },
-  line: { maxWidth: '100%', paddingHorizontal: 2, letterSpacing: -0.3 },
+  line: { maxWidth: '100%', paddingHorizontal: CELL_PADDING, lineHeight: 14, letterSpacing: -0.3 },
   title: { fontFamily: fonts.bold },
 }));

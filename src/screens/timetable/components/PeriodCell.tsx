@@ -2,6 +2,7 @@ import compact from 'lodash/compact';
 import type { ReactElement } from 'react';
 import { PLAN_STATUSES } from '../../../components/timetable/planStatuses';
 import { joinDetails } from '../../../domain/text';
+import { buildSubjectLines } from '../../../domain/timetable/subjectLines';
 import {
   abbreviateName,
   formatLessonTitle,
@@ -10,7 +11,13 @@ import {
 import type { PeriodProps } from '../usePeriodProps';
 import { GridCell } from './GridCell';
 
-/** One period of a teacher or a class. `columnName` names a column that is not a day. */
+interface PeriodCellProps extends PeriodProps {
+  lineWidthEm: number;
+  /** Names a column that is not a day. */
+  columnName?: string;
+}
+
+/** One period of a teacher or a class. */
 export function PeriodCell({
   slot,
   lesson,
@@ -18,8 +25,9 @@ export function PeriodCell({
   scope,
   isCurrent,
   onPress,
+  lineWidthEm,
   columnName,
-}: PeriodProps & { columnName?: string }): ReactElement {
+}: PeriodCellProps): ReactElement {
   const labelParts = [columnName, formatSlotStart(slot), isCurrent && 'Now'];
   if (!lesson) {
     return (
@@ -32,6 +40,7 @@ export function PeriodCell({
     );
   }
   const { subjectName, className, teacherName, entry } = lesson;
+  const subjectLines = buildSubjectLines(subjectName, lineWidthEm);
   const status = plan && PLAN_STATUSES[plan.state];
   const counterpart = scope.kind === 'teacher' ? className : abbreviateName(teacherName);
   return (
@@ -44,7 +53,8 @@ export function PeriodCell({
         status?.label,
       ])}
       accent={lesson.subjectColor}
-      lines={compact([subjectName, counterpart, scope.kind !== 'teacher' && entry.room])}
+      lines={compact([...subjectLines, counterpart, scope.kind !== 'teacher' && entry.room])}
+      titleLineCount={subjectLines.length}
       icon={scope.kind === 'teacher' ? status?.icon : undefined}
       isHighlighted={isCurrent}
       onPress={onPress}

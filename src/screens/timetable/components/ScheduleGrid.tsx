@@ -20,7 +20,8 @@ export interface GridColumn {
   key: string;
   heading: ReactElement;
   slots: TimeSlot[];
-  renderPeriod(slot: TimeSlot): ReactElement;
+  /** `lineWidthEm` is the width of the cell's text, in multiples of its font size. */
+  renderPeriod(slot: TimeSlot, lineWidthEm: number): ReactElement;
 }
 
 interface ScheduleGridProps {
@@ -62,7 +63,7 @@ export function ScheduleGrid({
         .map(slot => (
           <View key={slot.id} style={[styles.slot, getSlotFrame(slot)]}>
             {slot.kind === 'period' ? (
-              column.renderPeriod(slot)
+              column.renderPeriod(slot, metrics.lineWidthEm)
             ) : (
               <BreakBand slot={slot} isNarrow />
             )}

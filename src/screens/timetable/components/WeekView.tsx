@@ -65,11 +65,11 @@ export function WeekView({ view }: { view: TimetableView }): ReactElement {
       />
     ),
     slots: listDaySlots(view.slots, getWeekDay(date)),
-    renderPeriod: slot =>
+    renderPeriod: (slot, lineWidthEm) =>
       scope.kind === 'school' ? (
         renderSchoolPeriod(slot)
       ) : (
-        <PeriodCell {...getPeriodProps(scope, date, slot)} />
+        <PeriodCell {...getPeriodProps(scope, date, slot)} lineWidthEm={lineWidthEm} />
       ),
   });
 
