@@ -9,7 +9,7 @@ export async function seedClasses({ admin, maya, daniel, priya, tomas }: Staff):
   const saveClass = (name: ClassName, teacher: TestUser): Promise<Schemas['ClassRecord']> =>
     admin.api.saveRecord('classes', {
       name,
-      gradeLevel: `Grade ${name.charAt(0)}`,
+      gradeLevel: name.charAt(0),
       teacherIds: [teacher.userId],
     });
 

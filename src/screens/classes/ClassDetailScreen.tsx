@@ -7,6 +7,7 @@ import { Screen } from '../../components/layout/Screen';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { BottomSheet } from '../../components/overlays/BottomSheet';
 import { NotFoundState } from '../../components/states/NotFoundState';
+import { formatGrade } from '../../domain/books/grouping';
 import { formatCount, joinDetails } from '../../domain/text';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useDisclosure } from '../../hooks/useDisclosure';
@@ -63,10 +64,7 @@ export function ClassDetailScreen({ navigation, route }: ScreenProps<'ClassDetai
             {classGroup.name}
           </AppText>
           <AppText color="onAccent">
-            {joinDetails([
-              classGroup.gradeLevel && `Grade ${classGroup.gradeLevel}`,
-              formatCount(bookCount, 'book'),
-            ])}
+            {joinDetails([formatGrade(classGroup.gradeLevel), formatCount(bookCount, 'book')])}
           </AppText>
         </Banner>
         <TeacherSection classGroup={classGroup} />

@@ -25,6 +25,14 @@ it('adds a class with the grade that its name suggests', async () => {
   expect(await screen.findByRole('button', { name: /^Year 5, Grade 5/ })).toBeOnTheScreen();
 });
 
+it('shows a named grade as typed', async () => {
+  const classes = [buildClass({ name: 'Owls', gradeLevel: 'Reception' })];
+
+  await renderApp({ route: ['Classes'], records: { classes } });
+
+  expect(await screen.findByRole('button', { name: /^Owls, Reception/ })).toBeOnTheScreen();
+});
+
 it('rejects a class name that the school already has', async () => {
   await renderApp({ route: ['Classes'], records: { classes: [buildClass({ name: '4B' })] } });
 

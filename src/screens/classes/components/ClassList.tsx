@@ -5,6 +5,7 @@ import { ContentList } from '../../../components/layout/ContentList';
 import { BottomSheet } from '../../../components/overlays/BottomSheet';
 import { EmptyState } from '../../../components/states/EmptyState';
 import { accents } from '../../../constants/theme';
+import { formatGrade } from '../../../domain/books/grouping';
 import { formatCount, joinDetails } from '../../../domain/text';
 import { useAppSelector } from '../../../hooks/useAppStore';
 import { useDisclosure } from '../../../hooks/useDisclosure';
@@ -23,7 +24,7 @@ function ClassCard({ classGroup }: { classGroup: ClassGroup }): ReactElement {
     <GroupingCard
       title={name}
       subtitle={joinDetails([
-        gradeLevel && `Grade ${gradeLevel}`,
+        formatGrade(gradeLevel),
         formatCount(studentCount, 'student'),
         formatCount(bookCount, 'book'),
       ])}
