@@ -8,11 +8,19 @@ import { TestDevice } from '../../test/TestDevice';
 import { selectMediaFiles } from '../store/uploads/mediaFileList';
 import { useCoverPicker } from './useCoverPicker';
 import { useCoverUri } from './useCoverUri';
-import { usePdfFiles } from './usePdfFiles';
+import { usePdfFiles, type PdfFileRequest } from './usePdfFiles';
+import { usePdfSharing } from './usePdfSharing';
 import { useRecord } from './useRecord';
 import { PlatformContext } from './useServices';
 
 const book = buildBook();
+const PDF_REQUEST: PdfFileRequest = {
+  html: '<h1>Week 2</h1>',
+  fileName: 'Timetable.pdf',
+  pageWidthMm: 297,
+  pageHeightMm: 210,
+  kind: 'timetable',
+};
 
 async function renderOfflineHook<T>(useHook: () => T) {
   const { api, user } = await startFakeSchool({ records: { books: [book] } });
@@ -31,18 +39,30 @@ describe('usePdfFiles', () => {
   it('stores a PDF and queues its upload while offline', async () => {
     const { device, platform, result } = await renderOfflineHook(usePdfFiles);
 
-    const file = await result.current.createPdf({
-      html: '<h1>Week 2</h1>',
-      fileName: 'Timetable.pdf',
-      pageWidthMm: 297,
-      pageHeightMm: 210,
-      kind: 'timetable',
-    });
+    const file = await result.current.createPdf(PDF_REQUEST);
 
     expect([...platform.files.storedFiles.values()]).toEqual([file]);
     expect(selectMediaFiles(device.state)).toMatchObject([
       { fileName: 'Timetable.pdf', kind: 'timetable', isLandscape: true, uploadState: 'waiting' },
     ]);
+  });
+});
+
+describe('usePdfSharing', () => {
+  it('keeps no file and reports no error when it is cancelled', async () => {
+    const { device, platform, result } = await renderOfflineHook(() =>
+      usePdfSharing('timetablePdf', () => PDF_REQUEST),
+    );
+
+    await act(async () => {
+      const sharing = result.current.sharePdf();
+      result.current.cancelSharing();
+      await sharing;
+    });
+
+    expect(selectMediaFiles(device.state)).toEqual([]);
+    expect(platform.files.storedFiles.size).toBe(0);
+    expect(platform.crashReporter.recordError).not.toHaveBeenCalled();
   });
 });
 

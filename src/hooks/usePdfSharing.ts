@@ -37,18 +37,19 @@ export function usePdfSharing(
     abortController.current = controller;
     setIsGenerating(true);
     try {
-      const file = await createPdf(buildRequest(await loadPrintFonts(files)));
+      const file = await createPdf(buildRequest(await loadPrintFonts(files)), controller.signal);
       if (!controller.signal.aborted) {
         setIsGenerating(false);
         onGenerated?.();
         await shareSheet.shareFile(file);
       }
     } catch (error) {
-      crashReporter.recordError(error, errorSource);
-      if (!controller.signal.aborted) {
-        setIsGenerating(false);
-        toast.showError("The PDF couldn't be made.", { label: 'Retry', onPress: sharePdf });
+      if (controller.signal.aborted) {
+        return;
       }
+      crashReporter.recordError(error, errorSource);
+      setIsGenerating(false);
+      toast.showError("The PDF couldn't be made.", { label: 'Retry', onPress: sharePdf });
     }
   };
   return { isGenerating, sharePdf, cancelSharing };
