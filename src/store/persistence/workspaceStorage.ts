@@ -10,7 +10,13 @@ import type { OutboxState } from '../outbox/outboxSlice';
 import type { CacheState } from '../records/cacheReducer';
 import type { Account } from '../session/sessionSlice';
 import { loadCache, saveCache } from './cacheStorage';
-import { FORMAT_VERSION, readEntries, removeKeys, writeChangedEntries } from './jsonStorage';
+import {
+  FORMAT_VERSION,
+  listKeys,
+  readEntries,
+  removeKeys,
+  writeChangedEntries,
+} from './jsonStorage';
 
 export interface StoredWorkspace {
   cache: CacheState;
@@ -22,8 +28,9 @@ export function getWorkspaceId(account: Account | null): string | null {
   return account?.schoolId ? `${account.userId}/${account.schoolId}` : null;
 }
 
-function getPrefix(workspaceId: string): string {
-  return `${FORMAT_VERSION}/${workspaceId}/`;
+/** A workspace id starts with its user's id, so `id` can be either. */
+function getPrefix(id: string): string {
+  return `${FORMAT_VERSION}/${id}/`;
 }
 
 export function loadWorkspace(storage: KeyValueStorage, workspaceId: string): StoredWorkspace {
@@ -68,6 +75,19 @@ export function saveWorkspace(
   writeChangedEntries(storage, `${prefix}values/`, previous.localValues, next.localValues);
 }
 
-export function removeWorkspace(storage: KeyValueStorage, workspaceId: string): void {
-  removeKeys(storage, getPrefix(workspaceId));
+export function removeWorkspaceCache(storage: KeyValueStorage, workspaceId: string): void {
+  removeKeys(storage, `${getPrefix(workspaceId)}cache/`);
+}
+
+/** Removes every workspace of `userId` except `keptWorkspaceId`. Returns whether one existed. */
+export function removeUserWorkspaces(
+  storage: KeyValueStorage,
+  userId: string,
+  keptWorkspaceId: string | null,
+): boolean {
+  const keys = listKeys(storage, getPrefix(userId)).filter(
+    key => keptWorkspaceId === null || !key.startsWith(getPrefix(keptWorkspaceId)),
+  );
+  keys.forEach(key => storage.remove(key));
+  return keys.length > 0;
 }

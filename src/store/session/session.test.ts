@@ -5,7 +5,7 @@ import { startSyncedDevice } from '../../../test/startSyncedDevice';
 import type { TestDevice } from '../../../test/TestDevice';
 import { createRecord } from '../records/recordActions';
 import { selectSessionStage } from '../selectors/session';
-import { createSchool, joinSchool, signOut, signUp } from './sessionActions';
+import { createSchool, deleteAccount, joinSchool, signIn, signOut, signUp } from './sessionActions';
 
 const NEW_USER = { email: 'jo@school.example', password: 'a-long-password', displayName: 'Jo' };
 const SCHOOL = { name: 'Hillview', termStart: '2026-09-07', weekDays: [1] };
@@ -47,6 +47,12 @@ describe('an expired session', () => {
     });
   });
 
+  it('erases the cached records', async () => {
+    const { device } = await startWithExpiredSession();
+
+    expect([...device.services.storage.values].join()).not.toContain('Pulled');
+  });
+
   it('resumes the outbox when the same user signs in, also after a restart', async () => {
     const { device, school, user } = await startWithExpiredSession();
     await device.restart();
@@ -74,6 +80,18 @@ describe('an expired session', () => {
     await device.signIn(user);
 
     expect(school.listRecords('books')).toHaveLength(2);
+  });
+
+  it("erases a former school at sign-in, also after another user's session", async () => {
+    const { api, device, school, user } = await startWithExpiredSession();
+    api.database.addMember(school, api.database.createUser(NEW_USER), 'admin');
+    await device.signIn(NEW_USER);
+    await device.dispatch(signOut());
+    school.deleteRecord('members', user.id);
+
+    await device.dispatch(signIn(user));
+
+    expectNoSchoolData(device);
   });
 });
 
@@ -155,6 +173,16 @@ describe('a new user', () => {
     const { device } = await startSignedUp();
 
     expect(selectSessionStage(device.state)).toBe('needsSchool');
+  });
+
+  it('keeps no file after deleting the account', async () => {
+    const { device } = await startSignedUp();
+    const { files } = device.services;
+    await files.storeFile(files.createFile('export.json', 'application/json', '{}'), 'export');
+
+    await device.dispatch(deleteAccount({ deleteSchool: false }));
+
+    expect(files.storedFiles.size).toBe(0);
   });
 
   it('becomes the administrator of a created school', async () => {

@@ -2,7 +2,12 @@
 
 import type { ApiSchemas } from '../../types/records';
 import { loadAccount, removeAccount, saveAccount } from '../persistence/deviceStorage';
-import { getWorkspaceId, loadWorkspace, removeWorkspace } from '../persistence/workspaceStorage';
+import {
+  getWorkspaceId,
+  loadWorkspace,
+  removeUserWorkspaces,
+  removeWorkspaceCache,
+} from '../persistence/workspaceStorage';
 import type { AppThunk } from '../types';
 import { accountChanged, type Account } from './sessionSlice';
 
@@ -15,26 +20,14 @@ function openAccount(account: Account): AppThunk {
   };
 }
 
-/** Deletes the cache, outbox and files that `account` keeps for its school. */
-function eraseSchoolData(account: Account): AppThunk<Promise<void>> {
-  return async (_dispatch, _getState, { storage, platform }) => {
-    const workspaceId = getWorkspaceId(account);
-    if (workspaceId) {
-      removeWorkspace(storage, workspaceId);
-      await platform.files.deleteAllFiles();
-    }
-  };
-}
-
 /** Opens the account as the server describes it, erasing a school that it no longer belongs to. */
 export function adoptAccount(source: ApiSchemas['Account']): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { storage }) => {
+  return async (dispatch, _getState, { platform, storage }) => {
     const { userId, email, displayName, member } = source;
     const account = { userId, email, displayName, schoolId: member?.schoolId ?? null };
-    const previous = loadAccount(storage);
     dispatch(openAccount(account));
-    if (previous?.userId === userId && previous.schoolId !== account.schoolId) {
-      await dispatch(eraseSchoolData(previous));
+    if (removeUserWorkspaces(storage, userId, getWorkspaceId(account))) {
+      await platform.files.deleteAllFiles();
     }
   };
 }
@@ -60,16 +53,36 @@ export function eraseAccount(): AppThunk<Promise<void>> {
     api.setToken(null);
     dispatch(accountChanged({ account: null, expiredAccount: null, workspace: null }));
     removeAccount(storage);
+    if (account) {
+      removeUserWorkspaces(storage, account.userId, null);
+    }
+    // A user without a school has files too: the download of their data.
     await Promise.all([
-      account && dispatch(eraseSchoolData(account)),
+      account && platform.files.deleteAllFiles(),
       platform.tokenStorage.clearToken(),
     ]);
   };
 }
 
+/**
+ * Keeps the outbox for the user's next sign-in. The cache goes, because a device without a token
+ * never learns that its user was removed from the school or deleted.
+ */
+function expireSession(account: Account): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { api, platform, storage }) => {
+    api.setToken(null);
+    dispatch(accountChanged({ account: null, expiredAccount: account, workspace: null }));
+    const workspaceId = getWorkspaceId(account);
+    if (workspaceId) {
+      removeWorkspaceCache(storage, workspaceId);
+    }
+    await platform.tokenStorage.clearToken();
+  };
+}
+
 /** Reacts to an error for which `ApiError.isAccessLost` is true. */
 export function handleAccessLost(code: string): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { api, platform }) => {
+  return async (dispatch, getState) => {
     const { account } = getState().session;
     if (!account) {
       return;
@@ -79,9 +92,7 @@ export function handleAccessLost(code: string): AppThunk<Promise<void>> {
     } else if (code === 'not_a_member') {
       await dispatch(adoptAccount({ ...account, member: null }));
     } else {
-      api.setToken(null);
-      dispatch(accountChanged({ account: null, expiredAccount: account, workspace: null }));
-      await platform.tokenStorage.clearToken();
+      await dispatch(expireSession(account));
     }
   };
 }
