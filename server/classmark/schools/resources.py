@@ -1,8 +1,9 @@
 from datetime import UTC, datetime, timedelta
 
-from sqlalchemy import ColumnElement, false, func, true
+from sqlalchemy import ColumnElement, delete, false, func, true
 
 from classmark.accounts.access import Membership
+from classmark.accounts.models import ResetCode
 from classmark.classes.models import ClassGroup
 from classmark.core.codes import generate_code
 from classmark.core.database import Row
@@ -53,6 +54,8 @@ class MemberResource(Resource):
             ClassGroup.teacher_ids.contains([user_id]),
             teacher_ids=func.array_remove(ClassGroup.teacher_ids, user_id),
         )
+        # Otherwise the code would become valid again if the user rejoined.
+        await transaction.session.execute(delete(ResetCode).where(ResetCode.user_id == user_id))
         transaction.is_access_changed = True
 
     async def _require_admin_among(

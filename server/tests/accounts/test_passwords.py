@@ -121,6 +121,17 @@ def test_reset_code_becomes_invalid(admin, teacher, invalidate):
     assert reset_password(teacher, code).json()["code"] == "invalid_reset_code"
 
 
+@pytest.mark.parametrize("is_same_school", [False, True])
+def test_reset_code_is_invalid_after_leaving_and_joining(admin, teacher, outsider, is_same_school):
+    code = issue_code(admin, teacher)
+    invite = (admin if is_same_school else outsider).create("invites")
+
+    teacher.delete(f"/members/{teacher.user_id}")
+    teacher.post("/invites/redeem", {"code": invite["code"]}).raise_for_status()
+
+    assert reset_password(teacher, code).json()["code"] == "invalid_reset_code"
+
+
 def test_reset_answers_alike_for_a_wrong_code_and_an_unknown_email(admin, teacher):
     code = issue_code(admin, teacher)
     stranger = replace(teacher, email="nobody@school.example")
