@@ -11,7 +11,8 @@ import { captureSharedFile } from './support/systemDialogs';
 
 /**
  * Maya has one period a week and two completed plans this week, Daniel has two periods a week and
- * one completed plan in each of two weeks, and Priya has a plan but no periods.
+ * one completed plan in each of two weeks, and Priya has a plan but no periods. Daniel's plan
+ * for Sunday does not count, because Sunday is not a school day.
  */
 async function createFixture(admin: TestUser, maya: TestUser): Promise<{ priya: TestUser }> {
   const daniel = await addMember(admin, { role: 'teacher', displayName: 'Daniel Osei' });
@@ -32,10 +33,11 @@ async function createFixture(admin: TestUser, maya: TestUser): Promise<{ priya: 
   }
   const plans: [TestUser, number, Schemas['PlanEdit']['state']][] = [
     [maya, 0, 'taught'],
-    [maya, 6, 'ready'],
-    [daniel, -1, 'taught'],
+    [maya, 4, 'ready'],
+    [daniel, -3, 'taught'],
     [daniel, 1, 'ready'],
     [daniel, 2, 'draft'],
+    [daniel, 6, 'ready'],
     [daniel, 7, 'ready'],
     [priya, 0, 'ready'],
   ];
@@ -79,6 +81,7 @@ test('an administrator’s figures equal the expected ones across a week boundar
   await createFixture(admin, teacher);
   const [lastWeek, thisWeek] = [-7, 0].map(days => `Week of ${formatDayFromMonday(days, 'd MMM')}`);
   const page = await openDevice(admin);
+  await expect(page.getByRole('button', { name: 'Plans this week: 5' })).toBeVisible();
 
   await openMenuItem(page, 'Analytics');
   await expectCharts(page, [

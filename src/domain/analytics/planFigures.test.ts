@@ -34,7 +34,7 @@ function buildPlans(
 }
 
 const SOURCES: PlanSources = {
-  weekDays: [1, 2, 3, 4, 5],
+  weekDays: [1, 2, 3, 4, 5, 7],
   members: [
     buildMember({ id: 'daniel', displayName: 'Daniel' }),
     buildMember({ id: 'grace', displayName: 'Grace', role: 'librarian' }),
@@ -87,6 +87,15 @@ describe('computePlanFigures', () => {
     expect(computePlanFigures(SOURCES, SECOND_WEEK).completion).toEqual({
       planCount: 3,
       periodCount: 4,
+    });
+  });
+
+  it('ignores a plan on a day that is not a school day', () => {
+    const plans = buildPlans('daniel', '3A', 'Maths', { '2027-01-16': 'ready' });
+
+    expect(computePlanFigures({ ...SOURCES, plans }, SECOND_WEEK)).toMatchObject({
+      completion: { planCount: 0 },
+      bySubject: [],
     });
   });
 

@@ -3,7 +3,7 @@ import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
 import type { ClassGroup, LessonPlan, Member, Subject } from '../../types/records';
-import type { DateRange } from '../calendar';
+import { getWeekDay, type DateRange } from '../calendar';
 import type { Lesson } from '../timetable/types';
 import { countWeekDays } from './ranges';
 
@@ -51,8 +51,11 @@ function sortByCompletion(rows: NamedCompletion[]): NamedCompletion[] {
   return sortBy(rows, row => getCompletionRatio(row) ?? Infinity);
 }
 
+/** Counts plans and periods on school days only, like the count of this week's plans on Home. */
 export function computePlanFigures(sources: PlanSources, range: DateRange): PlanFigures {
-  const plans = sources.plans.filter(({ date }) => range.start <= date && date <= range.end);
+  const plans = sources.plans
+    .filter(({ date }) => range.start <= date && date <= range.end)
+    .filter(({ date }) => sources.weekDays.includes(getWeekDay(date)));
   const completedPlans = plans.filter(({ state }) => state === 'ready' || state === 'taught');
   const lessons = sources.lessons.filter(({ slot }) => sources.weekDays.includes(slot.day));
   const dateCounts = countWeekDays(range);
