@@ -17,12 +17,14 @@ const PLAIN_CONFIRMATION: ConfirmOptions = {
 };
 
 function buildLossWarning(work: UnsentWork): ConfirmOptions | null {
-  const { changeCount, failureCount, fileCount } = work;
+  const { changeCount, failureCount, fileCount, unsavedPlanCount } = work;
   const losses = [
     changeCount > 0 && `${formatCount(changeCount, "change hasn't", "changes haven't")} been sent.`,
     failureCount > 0 &&
       `${formatCount(failureCount, 'change needs', 'changes need')} your attention.`,
     fileCount > 0 && `${formatCount(fileCount, "file hasn't", "files haven't")} been uploaded.`,
+    unsavedPlanCount > 0 &&
+      `${formatCount(unsavedPlanCount, 'plan has', 'plans have')} unsaved changes.`,
   ].filter(Boolean);
   if (losses.length === 0) {
     return null;

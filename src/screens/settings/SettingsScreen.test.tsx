@@ -1,7 +1,9 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { buildInvite, buildMember } from '../../../test/recordBuilders';
 import { renderApp } from '../../../test/renderApp';
+import { localValueSet } from '../../store/localValuesSlice';
 import { createRecord, createRecords } from '../../store/records/recordActions';
+import { UNSAVED_PLANS_KEY } from '../../store/selectors/unsentWork';
 
 describe('Settings', () => {
   it('offers invite codes only to administrators', async () => {
@@ -32,6 +34,16 @@ describe('Settings', () => {
     expect(
       await screen.findByText(/2 changes haven't been sent\. 1 change needs your attention\./),
     ).toBeOnTheScreen();
+  });
+
+  it('warns of an unsaved plan before signing out', async () => {
+    const app = await renderApp({ route: ['Settings'] });
+    const value = { new: { changes: { title: 'Fractions' } } };
+    app.getStore().dispatch(localValueSet({ key: UNSAVED_PLANS_KEY, value }));
+
+    await userEvent.press(screen.getByRole('button', { name: 'Sign out' }));
+
+    expect(await screen.findByText(/^1 plan has unsaved changes\./)).toBeOnTheScreen();
   });
 });
 

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { lessonValuesSchema, planValuesSchema } from '../../../domain/plans/planForm';
 import { useLocalValue } from '../../../hooks/useLocalValue';
+import { UNSAVED_PLANS_KEY } from '../../../store/selectors/unsentWork';
 
 const unsavedPlanSchema = z.object({
   /** The route params that open this plan again. */
@@ -15,6 +16,6 @@ type UnsavedPlans = z.infer<typeof unsavedPlansSchema>;
 
 /** The edits that are not saved yet. They are stored as they are typed, so they outlive the app. */
 export function useUnsavedPlans(): [UnsavedPlans, (unsavedPlans: UnsavedPlans) => void] {
-  const [unsavedPlans = {}, setUnsavedPlans] = useLocalValue('unsavedPlans', unsavedPlansSchema);
+  const [unsavedPlans = {}, setUnsavedPlans] = useLocalValue(UNSAVED_PLANS_KEY, unsavedPlansSchema);
   return [unsavedPlans, setUnsavedPlans];
 }
