@@ -1,4 +1,4 @@
-import { countWeekDays, getPresetRange, listWeekStarts } from './ranges';
+import { countWeekDays, getDefaultPreset, getPresetRange, listWeekStarts } from './ranges';
 
 const TODAY = '2027-01-13';
 
@@ -30,5 +30,16 @@ describe('a range that starts on a Wednesday', () => {
 
   it('does not count the days before its start', () => {
     expect(countWeekDays(range)).toEqual({ 1: 1, 2: 1, 3: 2, 4: 2, 5: 2, 6: 2, 7: 2 });
+  });
+});
+
+describe('getDefaultPreset', () => {
+  it.each([
+    ['2026-12-07', 'sixWeeks'],
+    ['2026-12-08', 'thisTerm'],
+    ['2027-01-13', 'thisTerm'],
+    ['2027-01-14', 'sixWeeks'],
+  ])('opens a term that starts on %s with %s on 2027-01-13', (termStart, expectedPreset) => {
+    expect(getDefaultPreset('2027-01-13', termStart)).toBe(expectedPreset);
   });
 });

@@ -45,6 +45,12 @@ export function getPresetRange(
   }
 }
 
+/** Early in a term, six weeks would count periods from before the term as unplanned. */
+export function getDefaultPreset(today: CalendarDate, termStart: CalendarDate): RangePreset {
+  const { start } = getPresetRange('sixWeeks', today, termStart);
+  return start < termStart && termStart <= today ? 'thisTerm' : 'sixWeeks';
+}
+
 /** Lists the Monday of each week that overlaps `range`. */
 export function listWeekStarts({ start, end }: DateRange): CalendarDate[] {
   const lastIndex = differenceInCalendarISOWeeks(parseCalendarDate(end), parseCalendarDate(start));

@@ -6,8 +6,11 @@ import { Screen } from '../../components/layout/Screen';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { EmptyState } from '../../components/states/EmptyState';
 import { spacing } from '../../constants/theme';
-import type { RangePreset } from '../../domain/analytics/ranges';
+import { getDefaultPreset, type RangePreset } from '../../domain/analytics/ranges';
+import { toCalendarDate } from '../../domain/calendar';
+import { useAppSelector } from '../../hooks/useAppStore';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
+import { selectSchool } from '../../store/selectors/session';
 import type { ScreenProps } from '../../types/navigation';
 import { Charts } from './components/Charts';
 import { useAnalytics } from './useAnalytics';
@@ -20,7 +23,10 @@ const RANGE_OPTIONS: { value: RangePreset; label: string }[] = [
 ];
 
 export function AnalyticsScreen({ navigation }: ScreenProps<'Analytics'>): ReactElement {
-  const [preset, setPreset] = useState<RangePreset>('sixWeeks');
+  const { termStart } = useAppSelector(selectSchool);
+  const [preset, setPreset] = useState(() =>
+    getDefaultPreset(toCalendarDate(new Date()), termStart),
+  );
   const { analytics, isEmpty, usageRequest } = useAnalytics(preset);
   const { isGenerating, sharePdf, cancelSharing } = useProgressReport(analytics);
   const refreshControl = useRefreshControl(usageRequest.refresh);
