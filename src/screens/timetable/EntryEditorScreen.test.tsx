@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import {
   buildMathsEntry,
   chooseOption,
@@ -64,6 +64,20 @@ describe('adding a lesson beside another', () => {
 
     await app.synchronize();
     expect(app.school.listRecords('entries')).toHaveLength(2);
+  });
+
+  it('saves it once on a double tap', async () => {
+    const app = await renderNewEntry();
+    await chooseOption('Subject', 'Maths');
+    await chooseOption('Teacher', 'Daniel');
+    const saveButton = screen.getByRole('button', { name: 'Save lesson' });
+
+    fireEvent.press(saveButton);
+    fireEvent.press(saveButton);
+
+    await screen.findByText('Lesson saved');
+    await app.synchronize();
+    expect(screen.queryByText(/needs your attention/)).not.toBeOnTheScreen();
   });
 });
 

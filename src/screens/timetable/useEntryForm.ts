@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useForm, useWatch, type Control } from 'react-hook-form';
 import {
   assignmentSchema,
@@ -58,6 +58,8 @@ export function useEntryForm(
   const allowLeaving = useUnsavedChangesGuard(formState.isDirty || slotId !== params.slotId);
   // The form stays on screen during the transition, and must not clash with what it just saved.
   const [entryId, setEntryId] = useState(initialEntry?.id);
+  // Validation is asynchronous, so a second tap on Save can arrive before the next render.
+  const isClosing = useRef(false);
 
   const draft = { ...useWatch({ control }), id: entryId, slotId };
   const concurrentLessons = (lessonsBySlotId[slotId] ?? []).filter(
@@ -70,10 +72,14 @@ export function useEntryForm(
   const roomLesson = findLessonInSameRoom(concurrentLessons, draft);
 
   const closeForm = (): void => {
+    isClosing.current = true;
     allowLeaving();
     navigation.goBack();
   };
   const saveEntry = handleSubmit(assignment => {
+    if (isClosing.current) {
+      return;
+    }
     if (clashMessage) {
       toast.showError(`Not saved. ${clashMessage}`);
       return;
@@ -81,7 +87,7 @@ export function useEntryForm(
     const values = { ...assignment, slotId };
     if (initialEntry) {
       updateRecord('entries', initialEntry, pickChangedValues(initialEntry, values));
-    } else if (!entryId) {
+    } else {
       setEntryId(createRecord('entries', values).id);
     }
     toast.showSuccess('Lesson saved');
