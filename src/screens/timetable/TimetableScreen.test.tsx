@@ -170,6 +170,21 @@ describe("an administrator's timetable", () => {
     expect(screen.getByRole('radio', { name: 'Whole school' })).toBeChecked();
   });
 
+  it('shows a lesson of Quick fill after going back', async () => {
+    await renderSchoolWeek();
+    await pressRadio('3A');
+    await pressButton('Quick fill');
+    await chooseOption('Subject', 'Maths');
+    await chooseOption('Teacher', 'Daniel');
+    await pressButton('Tuesday at 08:00 · Free');
+
+    await pressButton('Done');
+
+    expect(
+      await screen.findByRole('button', { name: 'Tuesday at 08:00 · Maths with 3A · Daniel Osei' }),
+    ).toBeOnTheScreen();
+  });
+
   it('copies a day', async () => {
     const app = await renderSchoolWeek();
 
