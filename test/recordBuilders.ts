@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { format } from 'date-fns';
 import type { RecordMetadata, RecordOf, Resource } from '../dev/fakeApi/types';
 
-export const SCHOOL_ID = '5c400000-0000-4000-8000-000000000001';
+const SCHOOL_ID = '5c400000-0000-4000-8000-000000000001';
 /** The signed-in user of a test, and the default creator, owner and teacher of a record. */
 export const USER_ID = '05e40000-0000-4000-8000-000000000001';
 

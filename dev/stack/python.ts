@@ -12,7 +12,7 @@ function getErrorOutput(error: unknown): string {
 }
 
 /** Asked once, because each `poetry run` takes about a second. */
-export const findPython = once(async (): Promise<string> => {
+const findPython = once(async (): Promise<string> => {
   const script = 'import sys, moto, psycopg; print(sys.executable)';
   try {
     const { stdout } = await execFileAsync('poetry', ['run', 'python', '-c', script], {

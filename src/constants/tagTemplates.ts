@@ -16,7 +16,7 @@ export type TemplateId =
 
 export type TemplateKind = 'label' | 'bookplate' | 'tab' | 'sticker';
 
-export type TemplateField = 'studentName' | 'targetLabel' | 'className' | 'schoolName' | 'code';
+type TemplateField = 'studentName' | 'targetLabel' | 'className' | 'schoolName' | 'code';
 
 export interface TagTemplate {
   id: TemplateId;

@@ -6,7 +6,7 @@ import { undoScan, type ScanUndoRefusal } from '../../store/records/scanUndo';
 import { selectRecord } from '../../store/selectors/records';
 import type { Book } from '../../types/records';
 
-export interface BatchScanSettings {
+interface BatchScanSettings {
   classId: string | null;
   subjectId: string | null;
   shouldSkipCatalogued: boolean;

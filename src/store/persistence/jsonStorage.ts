@@ -17,7 +17,7 @@ export function writeJson(storage: KeyValueStorage, key: string, value: unknown)
   storage.set(key, JSON.stringify(value));
 }
 
-export function listKeys(storage: KeyValueStorage, prefix: string): string[] {
+function listKeys(storage: KeyValueStorage, prefix: string): string[] {
   return storage.getAllKeys().filter(key => key.startsWith(prefix));
 }
 

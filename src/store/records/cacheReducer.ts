@@ -6,7 +6,7 @@ import { cursorExpired, pagePulled } from '../sync/syncSlice';
 import { applyTableChanges, EMPTY_TABLES, PULLED_RESOURCES, type Tables } from './table';
 
 /** How far the cache has followed the server's change feed. */
-export interface FeedPosition {
+interface FeedPosition {
   cursor: string;
   revision: number;
   latestRevision: number;

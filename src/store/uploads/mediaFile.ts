@@ -23,7 +23,7 @@ export type MediaFile = z.infer<typeof mediaFileSchema>;
 export const FILE_MISSING_CODE = 'file_missing';
 
 // iOS appends ".png" to an image path that has no extension. Decoders go by the content.
-export const COVER_FILE_NAME = 'cover.jpg';
+const COVER_FILE_NAME = 'cover.jpg';
 
 export function getFileReference(file: MediaFile): StoredFileReference {
   const name = file.kind === 'cover' ? COVER_FILE_NAME : file.fileName;

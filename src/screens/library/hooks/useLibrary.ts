@@ -19,7 +19,7 @@ const arrangementSchema = z.object({
   groupField: z.enum(BOOK_GROUP_FIELDS).nullable(),
 });
 
-export type Arrangement = z.infer<typeof arrangementSchema>;
+type Arrangement = z.infer<typeof arrangementSchema>;
 
 const DEFAULT_ARRANGEMENT: Arrangement = { sortOrder: 'title', groupField: null };
 

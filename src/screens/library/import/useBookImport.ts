@@ -11,7 +11,7 @@ import { describeImportError } from './importMessages';
 
 const MAX_FILE_SIZE_BYTES = 50 * 1024 * 1024;
 
-export interface Upload {
+interface Upload {
   file: LocalFile;
   options: ImportOptions;
   isDryRun: boolean;

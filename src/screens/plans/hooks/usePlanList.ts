@@ -8,7 +8,7 @@ import { useNow } from '../../../hooks/useNow';
 import { selectPlanViews } from '../../../store/selectors/plans';
 import { type OwnerFilter, useOwnerFilter } from './useOwnerFilter';
 
-export interface PlanListFilter {
+interface PlanListFilter {
   query: string;
   classId: string | null;
   subjectId: string | null;
