@@ -9,7 +9,7 @@ const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'];
 for (const { label } of MENU_ITEMS) {
   test(`${label} has no WCAG A or AA violation`, async ({ openDevice }) => {
     // Without motion, axe cannot catch text halfway through fading in.
-    const page = await openDevice(TEST_LOGINS.helen, { reducedMotion: 'reduce' });
+    const page = await openDevice(TEST_LOGINS.admin, { reducedMotion: 'reduce' });
     await openMenuItem(page, label);
     await expect(page.getByRole('heading', { name: label, exact: true })).toBeVisible();
 

@@ -16,6 +16,31 @@ import { selectCurrentMember, selectSchool } from '../store/selectors/session';
 import type { RouteName } from '../types/navigation';
 import { MENU_ITEMS } from './menuItems';
 
+interface SyncStatusItemProps {
+  tabIndex: 0 | -1;
+  onPress(): void;
+}
+
+/** A component of its own, so that a save does not render the whole menu again. */
+function SyncStatusItem({ tabIndex, onPress }: SyncStatusItemProps): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const syncSummary = useSyncSummary();
+  return (
+    <PressableScale
+      label={syncSummary.message}
+      tabIndex={tabIndex}
+      onPress={onPress}
+      style={[styles.item, styles.syncItem]}
+    >
+      <Icon name={syncSummary.icon} size={18} color={colors.onAccent} />
+      <AppText variant="small" color="onAccent" style={styles.text}>
+        {syncSummary.message}
+      </AppText>
+    </PressableScale>
+  );
+}
+
 interface SideMenuContentProps {
   isOpen: boolean;
   activeRoute: string | undefined;
@@ -32,7 +57,6 @@ export function SideMenuContent({
   const insets = useSafeAreaInsets();
   const member = useAppSelector(selectCurrentMember);
   const school = useAppSelector(selectSchool);
-  const syncSummary = useSyncSummary();
   // The closed menu is only moved off the screen, where a keyboard would still reach it.
   const tabIndex = isOpen ? 0 : -1;
 
@@ -72,17 +96,7 @@ export function SideMenuContent({
           </Pressable>
         ))}
       </ScrollView>
-      <PressableScale
-        label={syncSummary.message}
-        tabIndex={tabIndex}
-        onPress={() => onSelectRoute('SyncStatus')}
-        style={[styles.item, styles.syncItem]}
-      >
-        <Icon name={syncSummary.icon} size={18} color={colors.onAccent} />
-        <AppText variant="small" color="onAccent" style={styles.text}>
-          {syncSummary.message}
-        </AppText>
-      </PressableScale>
+      <SyncStatusItem tabIndex={tabIndex} onPress={() => onSelectRoute('SyncStatus')} />
     </View>
   );
 }

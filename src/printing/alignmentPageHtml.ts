@@ -1,4 +1,4 @@
-import { range } from 'lodash';
+import range from 'lodash/range';
 
 import type { LabelSheet } from '../constants/labelSheets';
 import { PAPER_SIZES } from '../constants/labelSheets';

@@ -1,4 +1,5 @@
-import { memoize, sumBy } from 'lodash';
+import memoize from 'lodash/memoize';
+import sumBy from 'lodash/sumBy';
 
 import type { LabelSheet } from '../constants/labelSheets';
 import { createBox, insetBox } from '../domain/labels/geometry';

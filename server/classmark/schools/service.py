@@ -5,7 +5,7 @@ from sqlalchemy import delete, select
 
 from classmark.accounts.access import MemberContext, Membership, UserContext
 from classmark.accounts.models import User
-from classmark.core.errors import ConflictError, NotFoundError, build_field_error
+from classmark.core.errors import ConflictError, NotFoundError, UnauthorizedError, build_field_error
 from classmark.schools.models import Invite, Member, School
 from classmark.schools.resources import SCHOOLS
 from classmark.schools.schemas import MemberRecord, SavedSchool, SchoolEdit
@@ -23,7 +23,9 @@ def build_already_member_error(user_id: UUID) -> ConflictError:
 async def add_member(transaction: WriteTransaction, user_id: UUID, role: str) -> MemberRecord:
     session = transaction.session
     # The row lock stops one user from joining two schools at the same time.
-    user = await session.get_one(User, user_id, with_for_update={"key_share": True})
+    user = await session.get(User, user_id, with_for_update={"key_share": True})
+    if user is None:
+        raise UnauthorizedError(f"User {user_id} was deleted", code="account_deleted")
     if await session.get(Member, user_id):
         raise build_already_member_error(user_id)
     await session.execute(

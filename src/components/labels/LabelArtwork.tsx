@@ -1,4 +1,4 @@
-import { isEqual } from 'lodash';
+import isEqual from 'lodash/isEqual';
 import type { ReactElement } from 'react';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';

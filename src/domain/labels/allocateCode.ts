@@ -1,4 +1,4 @@
-import { clamp } from 'lodash';
+import clamp from 'lodash/clamp';
 
 import type { TagCode } from '../tagCode';
 import { getCodeMetrics } from './codeMetrics';

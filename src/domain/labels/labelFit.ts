@@ -1,4 +1,5 @@
-import { sortBy, uniqBy } from 'lodash';
+import sortBy from 'lodash/sortBy';
+import uniqBy from 'lodash/uniqBy';
 import { LABEL_SHEETS, type LabelSheet } from '../../constants/labelSheets';
 import { layoutLabel, type LabelProblem } from './layoutLabel';
 import { getLabelSize } from './sheets';

@@ -1,4 +1,4 @@
-import { chunk } from 'lodash';
+import chunk from 'lodash/chunk';
 
 import type { LabelSheet } from '../../constants/labelSheets';
 import { getLabelsPerPage } from './sheets';

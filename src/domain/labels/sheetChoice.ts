@@ -1,4 +1,5 @@
-import { sortBy, uniqBy } from 'lodash';
+import sortBy from 'lodash/sortBy';
+import uniqBy from 'lodash/uniqBy';
 import { z } from 'zod';
 import { LABEL_SHEETS, PAPER_SIZES, type LabelSheet } from '../../constants/labelSheets';
 import type { TagTemplate } from '../../constants/tagTemplates';

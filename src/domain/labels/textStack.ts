@@ -1,4 +1,6 @@
-import { findLast, minBy, sumBy } from 'lodash';
+import findLast from 'lodash/findLast';
+import minBy from 'lodash/minBy';
+import sumBy from 'lodash/sumBy';
 
 import type { Box } from './geometry';
 import { measureTextEm } from './measureText';

@@ -1,4 +1,4 @@
-import { uniq } from 'lodash';
+import uniq from 'lodash/uniq';
 import type { PrintJob } from '../labels/pagination';
 import type { Label } from '../labels/types';
 import { formatCount } from '../text';

@@ -1,4 +1,9 @@
-import { countBy, groupBy, memoize, sumBy, uniq, uniqBy } from 'lodash';
+import countBy from 'lodash/countBy';
+import groupBy from 'lodash/groupBy';
+import memoize from 'lodash/memoize';
+import sumBy from 'lodash/sumBy';
+import uniq from 'lodash/uniq';
+import uniqBy from 'lodash/uniqBy';
 import type { LabelSheet } from '../../constants/labelSheets';
 import type { TagTemplate } from '../../constants/tagTemplates';
 import { getPreferredSheet, type SheetPreferences } from '../labels/sheetChoice';

@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { subWeeks } from 'date-fns';
-import { times } from 'lodash';
+import times from 'lodash/times';
 import {
   buildBook,
   buildEvent,

@@ -1,5 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { times } from 'lodash';
+import times from 'lodash/times';
 import { buildEvent } from '../../../test/recordBuilders';
 import { LESSON, renderPlansApp } from '../../../test/renderPlansApp';
 import { pressButton } from '../../../test/userActions';

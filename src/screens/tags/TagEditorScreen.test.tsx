@@ -133,13 +133,14 @@ describe('a new tag', () => {
   });
 
   it("offers a QR code when a barcode leaves no room for the student's name", async () => {
+    const name = 'Maximiliana Wolfeschlegelstein';
     await renderApp({
-      records,
-      route: ['TagEditor', { templateId: 'page-sticker', bookIds: [book.id] }],
+      records: { ...records, students: [buildStudent({ name, classId: classGroup.id })] },
+      route: ['TagEditor', { templateId: 'class-tab', bookIds: [book.id] }],
     });
-    await chooseOption(/^Student:/, 'Amara Okafor');
+    await chooseOption(/^Student:/, name);
     await pressRadio('Barcode');
-    await screen.findByText(/“Amara Okafor” won't print in full/);
+    await screen.findByText(/Wolfeschlegelstein” won't print in full/);
 
     await pressButton('Use a QR code');
 

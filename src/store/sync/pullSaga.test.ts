@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { times } from 'lodash';
+import times from 'lodash/times';
 import { buildBook, buildSchool } from '../../../test/recordBuilders';
 import { startSyncedDevice } from '../../../test/startSyncedDevice';
 import { createRecord, updateRecord } from '../records/recordActions';

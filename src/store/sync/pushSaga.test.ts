@@ -1,5 +1,5 @@
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
-import { times } from 'lodash';
+import times from 'lodash/times';
 import type { FakeApi } from '../../../dev/fakeApi/FakeApi';
 import { buildBook, buildTag } from '../../../test/recordBuilders';
 import { shiftClock } from '../../../test/shiftClock';

@@ -1,4 +1,4 @@
-import { times } from 'lodash';
+import times from 'lodash/times';
 import { buildBook } from '../../../test/recordBuilders';
 import { startSyncedDevice } from '../../../test/startSyncedDevice';
 import { createRecord } from '../records/recordActions';

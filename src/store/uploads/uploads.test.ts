@@ -1,4 +1,5 @@
-import { find, times } from 'lodash';
+import find from 'lodash/find';
+import times from 'lodash/times';
 import { startSyncedDevice } from '../../../test/startSyncedDevice';
 import { TestDevice } from '../../../test/TestDevice';
 import { eraseAccount } from '../session/sessionLifecycle';

@@ -1,4 +1,4 @@
-import { clamp } from 'lodash';
+import clamp from 'lodash/clamp';
 
 import { allocateCode } from '../allocateCode';
 import { createBox, insetBox, splitRows } from '../geometry';

@@ -1,4 +1,5 @@
-import { memoize, sumBy } from 'lodash';
+import memoize from 'lodash/memoize';
+import sumBy from 'lodash/sumBy';
 
 import { allocateCode } from '../allocateCode';
 import type { Box } from '../geometry';
