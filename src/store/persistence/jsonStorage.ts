@@ -17,7 +17,7 @@ export function writeJson(storage: KeyValueStorage, key: string, value: unknown)
   storage.set(key, JSON.stringify(value));
 }
 
-function listKeys(storage: KeyValueStorage, prefix: string): string[] {
+export function listKeys(storage: KeyValueStorage, prefix: string): string[] {
   return storage.getAllKeys().filter(key => key.startsWith(prefix));
 }
 
