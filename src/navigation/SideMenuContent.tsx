@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Pressable, ScrollView, View } from 'react-native';
+import { Pressable, ScrollView, StatusBar, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PressableScale } from '../components/animations/PressableScale';
 import { AppText } from '../components/common/AppText';
@@ -62,6 +62,7 @@ export function SideMenuContent({
 
   return (
     <View style={[styles.menu, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
+      {isOpen && <StatusBar barStyle="light-content" />}
       <GradientFill colors={gradients.menu} direction="vertical" />
       <View style={styles.profile}>
         <Avatar name={member.displayName} size={48} isInverted />
