@@ -22,6 +22,7 @@ export class FakeDatabase extends EventEmitter {
   readonly users = new Map<string, FakeUser>();
   readonly schools = new Map<string, FakeSchool>();
   private readonly userIdsByToken = new Map<string, string>();
+  private readonly revokedTokens = new Set<string>();
 
   createUser(details: Omit<FakeUser, 'id'> & { id?: string }): FakeUser {
     const user = { ...details, id: details.id ?? randomUUID() };
@@ -80,7 +81,7 @@ export class FakeDatabase extends EventEmitter {
   revokeSessions(matches: (session: { token: string; userId: string }) => boolean): void {
     for (const [token, userId] of this.userIdsByToken) {
       if (matches({ token, userId })) {
-        this.userIdsByToken.delete(token);
+        this.revokedTokens.add(token);
       }
     }
     this.emit('change');
@@ -94,6 +95,9 @@ export class FakeDatabase extends EventEmitter {
     const user = this.users.get(userId);
     if (!user) {
       throw new HttpError(401, 'account_deleted');
+    }
+    if (this.revokedTokens.has(token)) {
+      throw new HttpError(401, 'session_expired');
     }
     return user;
   }

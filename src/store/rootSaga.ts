@@ -11,6 +11,7 @@ import {
   type SagaGenerator,
 } from 'typed-redux-saga';
 import { selectWorkspaceId } from './selectors/session';
+import { eraseDeletedAccounts } from './session/deletedAccounts';
 import { revokeSignedOutSessions } from './session/revocation';
 import { adoptAccount } from './session/sessionLifecycle';
 import { accountChanged, membershipReplaced } from './session/sessionSlice';
@@ -53,6 +54,9 @@ export function* rootSaga(services: StoreServices, dispatch: AppDispatch): SagaG
   yield* takeEvery(isAnyOf(accountChanged, networkChanged), () => {
     revokeSignedOutSessions(services).catch((error: unknown) =>
       services.platform.crashReporter.recordError(error, 'revoke_sessions'),
+    );
+    dispatch(eraseDeletedAccounts()).catch((error: unknown) =>
+      services.platform.crashReporter.recordError(error, 'erase_deleted_accounts'),
     );
   });
   yield* takeEvery(membershipReplaced.match, action => {

@@ -6,7 +6,7 @@ from uuid import UUID
 
 from fastapi import Depends
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
-from sqlalchemy import and_, select
+from sqlalchemy import and_, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from classmark.accounts.models import User, UserSession
@@ -47,10 +47,15 @@ class MemberContext:
 
 async def authenticate_user(services: Services, token: str) -> UserContext:
     user_id, session_id = decode_token(services.settings, token)
+    is_active_session = and_(
+        UserSession.id == session_id,
+        UserSession.user_id == User.id,
+        UserSession.expires_at > func.now(),
+    )
     statement = (
         select(UserSession.id, Member.school_id, Member.role)
         .select_from(User)
-        .outerjoin(UserSession, and_(UserSession.id == session_id, UserSession.user_id == User.id))
+        .outerjoin(UserSession, is_active_session)
         .outerjoin(Member, Member.id == User.id)
         .where(User.id == user_id)
     )
@@ -59,7 +64,7 @@ async def authenticate_user(services: Services, token: str) -> UserContext:
     if row is None:
         raise UnauthorizedError(f"User {user_id} was deleted", code="account_deleted")
     if row.id is None:
-        raise UnauthorizedError(f"Session {session_id} was revoked")
+        raise UnauthorizedError(f"Session {session_id} was revoked or has expired")
     member = Membership(user_id, row.school_id, row.role) if row.school_id else None
     return UserContext(services, user_id, session_id, member)
 

@@ -19,14 +19,17 @@ def encode_token(settings: Settings, session: UserSession) -> str:
 
 
 def decode_token(settings: Settings, token: str) -> tuple[UUID, UUID]:
-    """Returns the user id and the session id."""
+    """Returns the user id and the session id.
+
+    Expiry is checked on the session row, so that an expired token still yields `account_deleted`.
+    """
     try:
         claims = jwt.decode(
             token,
             load_key(settings),
             algorithms=[ALGORITHM],
-            options={"require": ["sub", "sid", "exp"]},
+            options={"require": ["sub", "sid", "exp"], "verify_exp": False},
         )
     except jwt.InvalidTokenError as error:
-        raise UnauthorizedError("The bearer token is invalid or expired") from error
+        raise UnauthorizedError("The bearer token is invalid") from error
     return UUID(claims["sub"]), UUID(claims["sid"])

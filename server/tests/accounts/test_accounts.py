@@ -1,3 +1,5 @@
+from datetime import timedelta
+
 import pytest
 from fastapi.testclient import TestClient
 
@@ -109,6 +111,21 @@ def test_request_without_a_valid_token_returns_401(client, headers):
     assert client.get("/books", headers=headers).status_code == 401
 
 
+def test_expired_token_is_refused(client, monkeypatch):
+    monkeypatch.setattr("classmark.accounts.service.SESSION_LIFETIME", timedelta(minutes=-1))
+
+    assert sign_up(client).get("/me").json()["code"] == "session_expired"
+
+
+def test_expired_token_of_a_deleted_user_reports_the_deletion(client, database, monkeypatch):
+    monkeypatch.setattr("classmark.accounts.service.SESSION_LIFETIME", timedelta(minutes=-1))
+    user = sign_up(client)
+
+    database.execute("DELETE FROM users WHERE id = %s", [user.user_id])
+
+    assert user.get("/me").json()["code"] == "account_deleted"
+
+
 def test_user_without_a_school_cannot_read_records(client):
     assert sign_up(client).get("/books").json()["code"] == "not_a_member"
 
@@ -122,4 +139,5 @@ def test_purge_deletes_only_expired_sessions(client, database):
 
     client.portal.call(delete_expired_sessions, client.app_state["services"])
 
-    assert [user.get("/me").status_code for user in (expired_user, active_user)] == [401, 200]
+    user_ids = {str(user_id) for (user_id,) in database.execute("SELECT user_id FROM sessions")}
+    assert [user.user_id in user_ids for user in (expired_user, active_user)] == [False, True]

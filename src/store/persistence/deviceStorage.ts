@@ -1,3 +1,4 @@
+import omit from 'lodash/omit';
 import type { KeyValueStorage } from '../../platform/KeyValueStorage';
 import { DEFAULT_PREFERENCES, type Preferences } from '../preferencesSlice';
 import type { Account } from '../session/sessionSlice';
@@ -6,6 +7,7 @@ import { FORMAT_VERSION, readJson, writeJson } from './jsonStorage';
 const ACCOUNT_KEY = `${FORMAT_VERSION}/account`;
 const PREFERENCES_KEY = `${FORMAT_VERSION}/preferences`;
 const UNREVOKED_TOKENS_KEY = `${FORMAT_VERSION}/unrevokedTokens`;
+const EXPIRED_TOKENS_KEY = `${FORMAT_VERSION}/expiredTokens`;
 
 export function loadAccount(storage: KeyValueStorage): Account | null {
   return readJson<Account>(storage, ACCOUNT_KEY) ?? null;
@@ -39,4 +41,20 @@ export function addUnrevokedToken(storage: KeyValueStorage, token: string): void
 export function removeUnrevokedToken(storage: KeyValueStorage, token: string): void {
   const remainingTokens = loadUnrevokedTokens(storage).filter(other => other !== token);
   writeJson(storage, UNREVOKED_TOKENS_KEY, remainingTokens);
+}
+
+/** By user id. Such a token grants nothing, but the server says whether its user was deleted. */
+export function loadExpiredTokens(storage: KeyValueStorage): Record<string, string> {
+  return readJson<Record<string, string>>(storage, EXPIRED_TOKENS_KEY) ?? {};
+}
+
+export function saveExpiredToken(storage: KeyValueStorage, userId: string, token: string): void {
+  writeJson(storage, EXPIRED_TOKENS_KEY, { ...loadExpiredTokens(storage), [userId]: token });
+}
+
+export function removeExpiredToken(storage: KeyValueStorage, userId: string): void {
+  const tokens = loadExpiredTokens(storage);
+  if (userId in tokens) {
+    writeJson(storage, EXPIRED_TOKENS_KEY, omit(tokens, userId));
+  }
 }

@@ -53,6 +53,28 @@ describe('an expired session', () => {
     expect([...device.services.storage.values].join()).not.toContain('Pulled');
   });
 
+  it('erases everything once the account has been deleted elsewhere', async () => {
+    const { api, device, user } = await startWithExpiredSession();
+    api.database.users.delete(user.id);
+
+    await device.restart();
+
+    await waitFor(() => expectNoSchoolData(device));
+    expect([...device.services.storage.values].join()).not.toContain(user.email);
+  });
+
+  it("erases a deleted account's outbox without ending another user's session", async () => {
+    const { api, device, school, user } = await startWithExpiredSession();
+    api.database.addMember(school, api.database.createUser(NEW_USER), 'admin');
+    await device.signIn(NEW_USER);
+    api.database.users.delete(user.id);
+
+    await device.restart();
+
+    await waitFor(() => expect([...device.services.storage.values].join()).not.toContain('Unsent'));
+    expect(device.state.session.account?.email).toBe(NEW_USER.email);
+  });
+
   it('resumes the outbox when the same user signs in, also after a restart', async () => {
     const { device, school, user } = await startWithExpiredSession();
     await device.restart();

@@ -1,7 +1,13 @@
 /** Opens and closes an account on this device. */
 
 import type { ApiSchemas } from '../../types/records';
-import { loadAccount, removeAccount, saveAccount } from '../persistence/deviceStorage';
+import {
+  loadAccount,
+  removeAccount,
+  removeExpiredToken,
+  saveAccount,
+  saveExpiredToken,
+} from '../persistence/deviceStorage';
 import {
   getWorkspaceId,
   loadWorkspace,
@@ -25,6 +31,7 @@ export function adoptAccount(source: ApiSchemas['Account']): AppThunk<Promise<vo
   return async (dispatch, _getState, { platform, storage }) => {
     const { userId, email, displayName, member } = source;
     const account = { userId, email, displayName, schoolId: member?.schoolId ?? null };
+    removeExpiredToken(storage, userId);
     dispatch(openAccount(account));
     if (removeUserWorkspaces(storage, userId, getWorkspaceId(account))) {
       await platform.files.deleteAllFiles();
@@ -55,6 +62,7 @@ export function eraseAccount(): AppThunk<Promise<void>> {
     removeAccount(storage);
     if (account) {
       removeUserWorkspaces(storage, account.userId, null);
+      removeExpiredToken(storage, account.userId);
     }
     // A user without a school has files too: the download of their data.
     await Promise.all([
@@ -65,11 +73,15 @@ export function eraseAccount(): AppThunk<Promise<void>> {
 }
 
 /**
- * Keeps the outbox for the user's next sign-in. The cache goes, because a device without a token
- * never learns that its user was removed from the school or deleted.
+ * Keeps the outbox for the user's next sign-in. The cache goes, because an expired token
+ * never learns that its user was removed from the school.
  */
 function expireSession(account: Account): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { api, platform, storage }) => {
+    const token = api.getToken();
+    if (token) {
+      saveExpiredToken(storage, account.userId, token);
+    }
     api.setToken(null);
     dispatch(accountChanged({ account: null, expiredAccount: account, workspace: null }));
     const workspaceId = getWorkspaceId(account);
